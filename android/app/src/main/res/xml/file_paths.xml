@@ -1,0 +1,4 @@
+<paths>
+    <cache-path name="apk" path="apk/" />
+    <cache-path name="shared" path="shared/" />
+</paths>
