@@ -1,0 +1,5 @@
+import type { PhoneProfile } from '../profiles';
+
+export type AppsState = object;
+
+export const createAppsState: (profile: PhoneProfile) => AppsState = () => ({});

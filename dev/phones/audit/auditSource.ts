@@ -1,0 +1,6 @@
+import type { AuditSource } from '../../../src/probe/audit/AuditSource';
+import type { SimulatedPhone } from '../simulatedPhone';
+
+export const createAuditSource: (
+  phone: SimulatedPhone,
+) => AuditSource = () => ({});

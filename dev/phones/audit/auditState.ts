@@ -1,0 +1,7 @@
+import type { PhoneProfile } from '../profiles';
+
+export type AuditState = object;
+
+export const createAuditState: (
+  profile: PhoneProfile,
+) => AuditState = () => ({});

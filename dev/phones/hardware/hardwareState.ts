@@ -1,0 +1,7 @@
+import type { PhoneProfile } from '../profiles';
+
+export type HardwareState = object;
+
+export const createHardwareState: (
+  profile: PhoneProfile,
+) => HardwareState = () => ({});

@@ -1,0 +1,7 @@
+import type { PhoneProfile } from '../profiles';
+
+export type NetworkState = object;
+
+export const createNetworkState: (
+  profile: PhoneProfile,
+) => NetworkState = () => ({});

@@ -1,0 +1,7 @@
+import type { PhoneProfile } from '../profiles';
+
+export type RadiosState = object;
+
+export const createRadiosState: (
+  profile: PhoneProfile,
+) => RadiosState = () => ({});

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+import { radii, textStyles } from '../../../theme';
+import { CapsuleButton } from '../CapsuleButton';
+import { GlyphButton } from '../GlyphButton';
+import { Icon, type IconName } from '../Icon';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+interface ActionMenuProps {
+  icon: IconName;
+  label: string;
+  /** Draws `label` beside the icon; otherwise it is only spoken. */
+  showsLabel?: boolean;
+  actions: readonly MenuAction[];
+}
+
+/** A button that opens a Paper menu. */
+export function ActionMenu({
+  icon,
+  label,
+  showsLabel = false,
+  actions,
+}: ActionMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const anchorProps = { icon, label, onPress: () => setIsOpen(true) };
+  return (
+    <Menu
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      anchorPosition="bottom"
+      overlayAccessibilityLabel={t('closeMenu')}
+      contentStyle={styles.menu}
+      anchor={
+        showsLabel ? (
+          <CapsuleButton variant="outlined" {...anchorProps} />
+        ) : (
+          <GlyphButton {...anchorProps} />
+        )
+      }
+    >
+      {actions.map(action => (
+        <Menu.Item
+          key={action.label}
+          title={action.label}
+          titleStyle={textStyles.bodyStrong}
+          leadingIcon={() => <Icon name={action.icon} />}
+          trailingIcon={
+            action.isSelected
+              ? () => <Icon name="check" color="accent" />
+              : undefined
+          }
+          onPress={() => {
+            setIsOpen(false);
+            action.onPress();
+          }}
+        />
+      ))}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({ menu: { borderRadius: radii.large } });

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import {
+  textStyles,
+  type TextVariant,
+  type Theme,
+  type Tone,
+  useTheme,
+} from '../../../theme';
+
+export type TextColor = Tone | 'text' | 'secondaryText' | 'onAccent' | 'onHero';
+
+export function resolveTextColor(theme: Theme, color: TextColor): string {
+  switch (color) {
+    case 'text':
+    case 'secondaryText':
+    case 'onAccent':
+    case 'onHero':
+      return theme.colors[color];
+    default:
+      return theme.tones[color].text;
+  }
+}
+
+interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: TypographyProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Text
+      style={[
+        textStyles[variant],
+        { color: resolveTextColor(theme, color) },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import type { apps as english } from '../en/apps';
+import type { Translation } from '../Translation';
+
+export const apps: Translation<typeof english> = {};

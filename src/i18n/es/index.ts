@@ -1,0 +1,14 @@
+export { apk } from './apk';
+export { apps } from './apps';
+export { attestation } from './attestation';
+export { audit } from './audit';
+export { common } from './common';
+export { dashboard } from './dashboard';
+export { device } from './device';
+export { hardware } from './hardware';
+export { history } from './history';
+export { network } from './network';
+export { permissions } from './permissions';
+export { radios } from './radios';
+export { settings } from './settings';
+export { watch } from './watch';

@@ -1,0 +1,5 @@
+import type { SourceEvent } from '../sourceTypes';
+
+export interface AppsSource {
+  onPackagesChanged: SourceEvent;
+}

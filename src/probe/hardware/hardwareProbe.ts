@@ -1,0 +1,7 @@
+import type { ProbeContext } from '../ProbeContext';
+
+export type HardwareProbe = object;
+
+export const createHardwareProbe: (
+  context: ProbeContext,
+) => HardwareProbe = () => ({});

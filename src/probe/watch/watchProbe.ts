@@ -1,0 +1,7 @@
+import type { ProbeContext } from '../ProbeContext';
+
+export type WatchProbe = object;
+
+export const createWatchProbe: (
+  context: ProbeContext,
+) => WatchProbe = () => ({});

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../screenLoaders';
+
+export type HardwareStackParams = Record<never, never>;
+
+export const hardwareStackScreens: ScreenLoaders<HardwareStackParams> = {};

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../screenLoaders';
+
+export type RadiosStackParams = Record<never, never>;
+
+export const radiosStackScreens: ScreenLoaders<RadiosStackParams> = {};

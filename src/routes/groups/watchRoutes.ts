@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../screenLoaders';
+
+export type WatchStackParams = Record<never, never>;
+
+export const watchStackScreens: ScreenLoaders<WatchStackParams> = {};

@@ -1,0 +1,3 @@
+export type { Theme, Tone } from './createTheme';
+export { useTheme } from './ThemeProvider';
+export * from './tokens';
