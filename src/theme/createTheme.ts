@@ -14,7 +14,7 @@ export type Tone = 'accent' | 'pass' | 'warn' | 'fail' | 'unknown';
 export interface ToneColors {
   fill: string;
   text: string;
-  /** Translucent background for `text`. */
+  /** Background for `text`. */
   tint: string;
   gradient: Gradient;
 }
@@ -30,14 +30,30 @@ export interface Theme {
   seriesColors: readonly string[];
 }
 
-const TINT_ALPHA_HEX = '1F';
+const TINT_WEIGHT = 0.12;
+const CHANNEL_OFFSETS = [1, 3, 5];
+
+function readChannel(hexColor: string, offset: number): number {
+  return parseInt(hexColor.slice(offset, offset + 2), 16);
+}
+
+// A tint is opaque so that its contrast is the same on every surface.
+function mixTint(fill: string, surface: string): string {
+  const channels = CHANNEL_OFFSETS.map(offset =>
+    Math.round(
+      readChannel(fill, offset) * TINT_WEIGHT +
+        readChannel(surface, offset) * (1 - TINT_WEIGHT),
+    ),
+  );
+  return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
+}
 
 export function createToneColors(hue: Hue, mode: ColorMode): ToneColors {
   const fill = mode === 'light' ? hue.base : hue.bright;
   return {
     fill,
     text: mode === 'light' ? hue.deep : hue.bright,
-    tint: `${fill}${TINT_ALPHA_HEX}`,
+    tint: mixTint(fill, NEUTRALS[mode].card),
     gradient: hue.gradient,
   };
 }
