@@ -1,4 +1,8 @@
 import type { ApkSource } from '../../../src/probe/apk/ApkSource';
 import type { SimulatedPhone } from '../simulatedPhone';
+import { createFileSource, type OpenHandles } from './fileSource';
 
-export const createApkSource: (phone: SimulatedPhone) => ApkSource = () => ({});
+export function createApkSource(phone: SimulatedPhone): ApkSource {
+  const handles: OpenHandles = { files: new Map(), directories: new Map() };
+  return createFileSource(phone, handles);
+}
