@@ -1,0 +1,3 @@
+import type { CategoryDefinition } from '../CategoryDefinition';
+
+export const hardwareCategories: readonly CategoryDefinition[] = [];
