@@ -1,6 +1,10 @@
 import type { RadiosSource } from '../../../src/probe/radios/RadiosSource';
+import { respondWithValue } from '../responses';
 import type { SimulatedPhone } from '../simulatedPhone';
+import { createWifiFacts } from './wifiFacts';
 
-export const createRadiosSource: (
-  phone: SimulatedPhone,
-) => RadiosSource = () => ({});
+export function createRadiosSource(phone: SimulatedPhone): RadiosSource {
+  return {
+    readWifi: () => respondWithValue(createWifiFacts(phone)),
+  };
+}

@@ -1,1 +1,5 @@
-export type RadiosSource = object;
+import type { FactJson } from '../sourceTypes';
+
+export interface RadiosSource {
+  readWifi(): FactJson;
+}
