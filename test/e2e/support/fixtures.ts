@@ -1,9 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { Preview } from './Preview';
 
-// Emitted by react-native-web for props that the libraries pass.
+// Development notices that the libraries cause among themselves.
 const LIBRARY_WARNINGS =
-  /`useNativeDriver` is not supported|props\.pointerEvents is deprecated|"shadow\*" style props are deprecated/;
+  /`useNativeDriver` is not supported|props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|Reduced motion setting is enabled/;
 const LOCAL_URL = /^(http:\/\/127\.0\.0\.1:|data:|blob:)/;
 
 /** Fails any test that logs an error or a warning, or leaves loopback. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   textStyles,
   type TextVariant,
@@ -37,6 +37,7 @@ export function Typography({
   return (
     <Text
       style={[
+        styles.text,
         textStyles[variant],
         { color: resolveTextColor(theme, color) },
         style,
@@ -45,3 +46,6 @@ export function Typography({
     />
   );
 }
+
+// A word wider than its row must break instead of widening the row.
+const styles = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });

@@ -43,13 +43,10 @@ export const ValueRow = memo(function ValueRow({
         })
       }
     >
-      <Typography color="secondaryText" style={styles.cell}>
-        {label}
-      </Typography>
+      <Typography color="secondaryText">{label}</Typography>
       <Typography
         variant={isCode && value ? 'code' : 'bodyStrong'}
         color={value ? valueColor : 'secondaryText'}
-        style={styles.cell}
       >
         {valueText}
       </Typography>
@@ -74,6 +71,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  cell: { maxWidth: '100%' },
   note: { width: '100%' },
 });
