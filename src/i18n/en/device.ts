@@ -1,1 +1,25 @@
-export const device = {} as const;
+export const device = {
+  groups: {
+    categories: 'This phone',
+  },
+  readFailed: 'Could not read this category',
+  search: {
+    placeholder: 'Search every category',
+    emptyTitle: 'Nothing matches “{{query}}”',
+    emptyMessage: 'Try a shorter word, such as “kernel” or “DNS”.',
+  },
+  shareAll: {
+    action: 'Share all',
+    title: 'Share all categories',
+    message:
+      'Sonda writes the figures as text. You choose the app that receives it.',
+    includeSensitive: 'Include identifying details',
+    sensitiveExamples: 'Wi-Fi name, addresses, carrier and Bluetooth devices',
+  },
+  report: {
+    title: 'Device report',
+    heading: 'Read by Sonda on {{date}}',
+    omitted_one: '({{count}} identifying row left out)',
+    omitted_other: '({{count}} identifying rows left out)',
+  },
+} as const;

@@ -1,7 +1,12 @@
+import type { CategoryId } from '../../categories/CategoryDefinition';
 import type { ScreenLoaders, TabLoaders } from '../screenLoaders';
 
-export type DeviceStackParams = Record<never, never>;
+export type DeviceStackParams = { CategoryDetail: { categoryId: CategoryId } };
 
-export const deviceStackScreens: ScreenLoaders<DeviceStackParams> = {};
+export const deviceStackScreens: ScreenLoaders<DeviceStackParams> = {
+  CategoryDetail: () => import('../../components/screens/CategoryDetail'),
+};
 
-export const deviceTabScreens: TabLoaders = {};
+export const deviceTabScreens: TabLoaders = {
+  Device: () => import('../../components/screens/CategoryList'),
+};

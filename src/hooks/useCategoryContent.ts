@@ -1,0 +1,60 @@
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { CATEGORIES } from '../categories';
+import type {
+  CategoryContent,
+  CategoryDefinition,
+  Localization,
+} from '../categories/CategoryDefinition';
+import type { DeviceProbe } from '../probe/DeviceProbe';
+import { useServices } from '../services/ServicesContext';
+import { useIsScreenActive } from './useIsScreenActive';
+import { useLiveRefresh } from './useLiveRefresh';
+import { useLocalization } from './useLocalization';
+
+function createCategoryQuery(
+  category: CategoryDefinition,
+  probe: DeviceProbe,
+  localization: Localization,
+): UseQueryOptions<unknown, Error, CategoryContent> {
+  return {
+    queryKey: ['category', category.id],
+    queryFn: () => category.readData(probe),
+    select: data => category.describeData(data, localization),
+  };
+}
+
+/** Reads `category` when the screen becomes active, and on each tick if it is live. */
+export function useCategoryContent(
+  category: CategoryDefinition,
+): UseQueryResult<CategoryContent> {
+  const { probe } = useServices();
+  const localization = useLocalization();
+  const options = useMemo(
+    () => createCategoryQuery(category, probe, localization),
+    [category, probe, localization],
+  );
+  const query = useQuery({ ...options, enabled: useIsScreenActive() });
+  useLiveRefresh(query.refetch, category.isLive);
+  return query;
+}
+
+/** Reads each of `CATEGORIES`, in that order, when the screen becomes active. */
+export function useAllCategoryContents(): UseQueryResult<CategoryContent>[] {
+  const { probe } = useServices();
+  const localization = useLocalization();
+  const queries = useMemo(
+    () =>
+      CATEGORIES.map(category =>
+        createCategoryQuery(category, probe, localization),
+      ),
+    [probe, localization],
+  );
+  // Unlike `enabled`, this also keeps a detail screen's ticks from rendering the list.
+  return useQueries({ queries, subscribed: useIsScreenActive() });
+}
