@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radii, spacing, useTheme } from '../../../theme';
@@ -17,11 +17,17 @@ interface LabeledInputProps {
 
 export function LabeledInput({
   label,
+  value,
+  onChangeText,
   errorMessage,
   isCode = false,
   ...inputProps
 }: LabeledInputProps): ReactElement {
   const { colors } = useTheme();
+  // Paper's Portal delivers `value` one commit late, which would move the cursor.
+  const [text, setText] = useState(value);
+  useLayoutEffect(() => setText(value), [value]);
+
   return (
     <View style={styles.field}>
       <Typography variant="captionStrong" color="secondaryText" aria-hidden>
@@ -30,6 +36,11 @@ export function LabeledInput({
       <TextInput
         mode="outlined"
         aria-label={label}
+        value={text}
+        onChangeText={typedText => {
+          setText(typedText);
+          onChangeText(typedText);
+        }}
         error={errorMessage !== undefined}
         autoCapitalize={isCode ? 'none' : 'sentences'}
         autoCorrect={!isCode}

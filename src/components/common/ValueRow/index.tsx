@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSnackbar } from '../../../hooks/useSnackbar';
-import { useSystemActions } from '../../../hooks/useSystemActions';
+import { useCopyGestures } from '../../../hooks/useCopyGestures';
 import { spacing } from '../../../theme';
 import { Touchable } from '../Touchable';
 import { type TextColor, Typography } from '../Typography';
@@ -27,22 +26,11 @@ export const ValueRow = memo(function ValueRow({
   valueColor = 'text',
 }: ValueRowProps): ReactElement {
   const { t } = useTranslation();
-  const { copyValue } = useSystemActions();
-  const showSnackbar = useSnackbar();
   const valueText = value || t('notAvailable');
-  const copyRow = () => copyValue(label, valueText);
+  const copyGestures = useCopyGestures(label, valueText);
 
   return (
-    <Touchable
-      style={styles.row}
-      onLongPress={copyRow}
-      onPress={() =>
-        showSnackbar({
-          text: t('copyPrompt', { label }),
-          action: { label: t('copy'), onPress: copyRow },
-        })
-      }
-    >
+    <Touchable style={styles.row} {...copyGestures}>
       <Typography color="secondaryText">{label}</Typography>
       <Typography
         variant={isCode && value ? 'code' : 'bodyStrong'}
