@@ -3,7 +3,7 @@ import type { IconName } from '../components/common/Icon';
 import type { SettingsPage } from '../domain/system/settingsPages';
 import type { Formatter } from '../i18n/formatter';
 import type { DeviceProbe } from '../probe/DeviceProbe';
-import type { RuntimePermission } from '../services/types';
+import type { KeyValueStore, RuntimePermission } from '../services/types';
 import type { CategoryRow } from './rows';
 
 export type CategoryId =
@@ -74,7 +74,7 @@ export interface CategoryDefinition<Data = unknown> {
   titleKey: ParseKeys<AllNamespaces>;
   /** Whether the detail screen calls `readData` on every refresh tick. */
   isLive: boolean;
-  readData(probe: DeviceProbe): Promise<Data>;
+  readData(probe: DeviceProbe, storage: KeyValueStore): Promise<Data>;
   /** Must be pure: it runs again when the language changes. */
   describeData(data: Data, localization: Localization): CategoryContent;
 }

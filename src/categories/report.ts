@@ -24,7 +24,11 @@ export function formatRowDetail(
     case 'heading':
       return '';
     case 'item':
-      return [row.description, ...(row.badges ?? []).map(({ label }) => label)]
+      return [
+        row.description,
+        row.code,
+        ...(row.badges ?? []).map(({ label }) => label),
+      ]
         .filter(text => text !== undefined)
         .map(sanitizeRowText)
         .join(' · ');

@@ -51,6 +51,8 @@ export interface CategoryItemRow extends RowOptions {
   kind: 'item';
   label: string;
   description?: string;
+  /** A monospace line below the description. */
+  code?: string;
   icon?: IconName;
   badges?: readonly RowBadge[];
   link?: RowLink;

@@ -11,20 +11,20 @@ import type {
   CategoryDefinition,
   Localization,
 } from '../categories/CategoryDefinition';
-import type { DeviceProbe } from '../probe/DeviceProbe';
 import { useServices } from '../services/ServicesContext';
+import type { Services } from '../services/types';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useLiveRefresh } from './useLiveRefresh';
 import { useLocalization } from './useLocalization';
 
 function createCategoryQuery(
   category: CategoryDefinition,
-  probe: DeviceProbe,
+  { probe, storage }: Services,
   localization: Localization,
 ): UseQueryOptions<unknown, Error, CategoryContent> {
   return {
     queryKey: ['category', category.id],
-    queryFn: () => category.readData(probe),
+    queryFn: () => category.readData(probe, storage),
     select: data => category.describeData(data, localization),
   };
 }
@@ -33,11 +33,11 @@ function createCategoryQuery(
 export function useCategoryContent(
   category: CategoryDefinition,
 ): UseQueryResult<CategoryContent> {
-  const { probe } = useServices();
+  const services = useServices();
   const localization = useLocalization();
   const options = useMemo(
-    () => createCategoryQuery(category, probe, localization),
-    [category, probe, localization],
+    () => createCategoryQuery(category, services, localization),
+    [category, services, localization],
   );
   const query = useQuery({ ...options, enabled: useIsScreenActive() });
   useLiveRefresh(query.refetch, category.isLive);
@@ -46,14 +46,14 @@ export function useCategoryContent(
 
 /** Reads each of `CATEGORIES`, in that order, when the screen becomes active. */
 export function useAllCategoryContents(): UseQueryResult<CategoryContent>[] {
-  const { probe } = useServices();
+  const services = useServices();
   const localization = useLocalization();
   const queries = useMemo(
     () =>
       CATEGORIES.map(category =>
-        createCategoryQuery(category, probe, localization),
+        createCategoryQuery(category, services, localization),
       ),
-    [probe, localization],
+    [services, localization],
   );
   // Unlike `enabled`, this also keeps a detail screen's ticks from rendering the list.
   return useQueries({ queries, subscribed: useIsScreenActive() });

@@ -14,7 +14,7 @@ interface ShareAllCategories {
 
 /** Reads every category again, so that the report's figures match its date. */
 export function useShareAllCategories(): ShareAllCategories {
-  const { probe } = useServices();
+  const { probe, storage } = useServices();
   const localization = useLocalization();
   const { t } = localization;
   const { shareText } = useSystemActions();
@@ -23,7 +23,7 @@ export function useShareAllCategories(): ShareAllCategories {
   async function readCategory(
     category: CategoryDefinition,
   ): Promise<ReportCategory> {
-    const data = await category.readData(probe);
+    const data = await category.readData(probe, storage);
     const { sections } = category.describeData(data, localization);
     return { title: t(category.titleKey), sections };
   }

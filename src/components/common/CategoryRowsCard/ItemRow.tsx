@@ -57,6 +57,11 @@ export const ItemRow = memo(function ItemRow({
             {sanitizeRowText(caption)}
           </Typography>
         ))}
+        {row.code !== undefined && (
+          <Typography variant="code" color="secondaryText">
+            {sanitizeText(row.code)}
+          </Typography>
+        )}
         {badges.length > 0 && (
           <WrapRow style={styles.badges}>
             {badges.map(badge => (
