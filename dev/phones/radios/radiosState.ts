@@ -6,6 +6,8 @@ export type ConnectionType = 'wifi' | 'mobile' | 'none';
 /** `unset` is a phone whose user has never changed the setting. */
 export type PrivateDnsSetting = 'unset' | 'off' | 'opportunistic' | 'hostname';
 
+export type SimSetup = 'single' | 'dualRoaming' | 'noSim' | 'noModem';
+
 export interface RadiosState {
   connectionType: ConnectionType;
   ssid: string;
@@ -16,6 +18,14 @@ export interface RadiosState {
   privateDnsSetting: PrivateDnsSetting;
   privateDnsHostname: string;
   isLocationEnabled: boolean;
+  simSetup: SimSetup;
+  isBluetoothEnabled: boolean;
+  areEarbudsConnected: boolean;
+  isBleScanRunning: boolean;
+  /** Whether an AirTag that is separated from its owner is in range. */
+  hasSeparatedTag: boolean;
+  /** From 0, at the edge of the range, to 100, beside the phone. */
+  separatedTagProximity: number;
 }
 
 const HOME_NETWORK = {
@@ -47,5 +57,11 @@ export function createRadiosState(profile: PhoneProfile): RadiosState {
     privateDnsSetting: profile === 'rooted' ? 'hostname' : 'opportunistic',
     privateDnsHostname: 'dns.example.com',
     isLocationEnabled: true,
+    simSetup: profile === 'managed' ? 'dualRoaming' : 'single',
+    isBluetoothEnabled: true,
+    areEarbudsConnected: true,
+    isBleScanRunning: false,
+    hasSeparatedTag: profile === 'watched',
+    separatedTagProximity: 55,
   };
 }
