@@ -1,0 +1,76 @@
+import type { RawInstallSource } from '../../probe/schemas/apps/packageDetails';
+
+/** `unrecorded`: a user app with no installer, so adb or a since removed app. */
+export type InstallKind =
+  'store' | 'file' | 'adb' | 'system' | 'otherApp' | 'unrecorded';
+
+export interface InstallSource {
+  kind: InstallKind;
+  /** The installer of record, which the installing app can change. */
+  installer: string | null;
+  /** The package that performed the install. Android 11 and later. */
+  initiator: string | null;
+  /** Set when `kind` is `store`. */
+  storeName: string | null;
+}
+
+const STORE_NAMES = new Map([
+  ['com.android.vending', 'Google Play'],
+  ['org.fdroid.fdroid', 'F-Droid'],
+  ['org.fdroid.fdroid.privileged', 'F-Droid'],
+  ['org.fdroid.basic', 'F-Droid Basic'],
+  ['com.looker.droidify', 'Droid-ify'],
+  ['com.machiav3lli.fdroid', 'Neo Store'],
+  ['com.aurora.store', 'Aurora Store'],
+  ['app.accrescent.client', 'Accrescent'],
+  ['app.grapheneos.apps', 'GrapheneOS App Store'],
+  ['com.amazon.venezia', 'Amazon Appstore'],
+  ['com.sec.android.app.samsungapps', 'Galaxy Store'],
+  ['com.huawei.appmarket', 'AppGallery'],
+  ['com.hihonor.appmarket', 'HONOR App Market'],
+  ['com.xiaomi.market', 'GetApps'],
+  ['com.xiaomi.mipicks', 'GetApps'],
+  ['com.heytap.market', 'OPPO App Market'],
+  ['com.oppo.market', 'OPPO App Market'],
+  ['com.bbk.appstore', 'V-Appstore'],
+  ['com.vivo.appstore', 'V-Appstore'],
+]);
+
+const FILE_INSTALLERS = new Set([
+  'com.android.packageinstaller',
+  'com.google.android.packageinstaller',
+  'com.samsung.android.packageinstaller',
+  'com.miui.packageinstaller',
+  'com.miui.global.packageinstaller',
+]);
+
+// PackageInstaller.PACKAGE_SOURCE_LOCAL_FILE and PACKAGE_SOURCE_DOWNLOADED_FILE.
+const FILE_PACKAGE_SOURCES: readonly (number | null)[] = [3, 4];
+
+function findInstallKind(
+  sourcePackage: string | null,
+  packageSource: number | null,
+  isSystem: boolean | null,
+): InstallKind {
+  if (sourcePackage === 'com.android.shell') return 'adb';
+  if (FILE_PACKAGE_SOURCES.includes(packageSource)) return 'file';
+  if (sourcePackage === null) return isSystem ? 'system' : 'unrecorded';
+  if (FILE_INSTALLERS.has(sourcePackage)) return 'file';
+  return STORE_NAMES.has(sourcePackage) ? 'store' : 'otherApp';
+}
+
+export function classifyInstallSource(
+  { installer, initiator, packageSource }: RawInstallSource,
+  isSystem: boolean | null,
+): InstallSource {
+  // A sideloaded app can name a store as `installer`; `initiator` is fixed.
+  const sourcePackage = initiator ?? installer;
+  const kind = findInstallKind(sourcePackage, packageSource, isSystem);
+  const storeName =
+    kind === 'store' ? STORE_NAMES.get(sourcePackage ?? '') : null;
+  return { kind, installer, initiator, storeName: storeName ?? null };
+}
+
+export function isSideloaded({ kind }: InstallSource): boolean {
+  return kind === 'file' || kind === 'adb';
+}
