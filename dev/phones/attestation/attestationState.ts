@@ -1,7 +1,27 @@
 import type { PhoneProfile } from '../profiles';
 
-export type AttestationState = object;
+export type KeystoreBehavior =
+  | 'genuine'
+  | 'software'
+  | 'brokenLink'
+  | 'replayed'
+  | 'foreignRoot'
+  | 'failure';
 
-export const createAttestationState: (
+export interface AttestationState {
+  keystore: KeystoreBehavior;
+  /** The hardware's own state, which the system properties do not affect. */
+  isBootloaderUnlocked: boolean;
+  /** The hardware reports a patch level one year older than the property's. */
+  isPatchLevelOlder: boolean;
+}
+
+export function createAttestationState(
   profile: PhoneProfile,
-) => AttestationState = () => ({});
+): AttestationState {
+  return {
+    keystore: 'genuine',
+    isBootloaderUnlocked: profile === 'rooted',
+    isPatchLevelOlder: false,
+  };
+}

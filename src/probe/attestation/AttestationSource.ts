@@ -1,1 +1,6 @@
-export type AttestationSource = object;
+import type { FactJson } from '../sourceTypes';
+
+export interface AttestationSource {
+  /** Generates an attested key, reports its certificate chain and deletes the key. */
+  requestKeyAttestation(challengeBase64: string): FactJson;
+}

@@ -1,6 +1,7 @@
 import type { ScreenLoaders } from '../screenLoaders';
 
-export type AttestationStackParams = Record<never, never>;
+export type AttestationStackParams = { Attestation: undefined };
 
-export const attestationStackScreens: ScreenLoaders<AttestationStackParams> =
-  {};
+export const attestationStackScreens: ScreenLoaders<AttestationStackParams> = {
+  Attestation: () => import('../../components/screens/Attestation'),
+};

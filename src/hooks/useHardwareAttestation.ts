@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+import type { AttestationResult } from '../domain/attestation/judgeAttestation';
+import { useServices } from '../services/ServicesContext';
+
+interface HardwareAttestation {
+  isPending: boolean;
+  /** `undefined` before the first request and while one is pending. */
+  result: AttestationResult | undefined;
+  requestAttestation(): void;
+}
+
+/** A mutation rather than a query, so that only a tap can start it. */
+export function useHardwareAttestation(): HardwareAttestation {
+  const { probe } = useServices();
+  const { isPending, data, error, mutate } = useMutation({
+    mutationFn: () => probe.attestHardware(),
+  });
+  return {
+    isPending,
+    result:
+      error === null
+        ? data
+        : { kind: 'failed', reason: 'error', detail: String(error) },
+    requestAttestation: () => mutate(),
+  };
+}
