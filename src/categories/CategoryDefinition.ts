@@ -72,9 +72,11 @@ export interface CategoryDefinition<Data = unknown> {
   id: CategoryId;
   icon: IconName;
   titleKey: ParseKeys<AllNamespaces>;
-  /** Whether the detail screen calls `readData` on every refresh tick. */
+  /** Whether the detail screen reads again on every refresh tick. */
   isLive: boolean;
   readData(probe: DeviceProbe, storage: KeyValueStore): Promise<Data>;
+  /** Replaces `readData` on a tick, to skip the facts that do not change. */
+  refreshData?(probe: DeviceProbe, previousData: Data): Promise<Data>;
   /** Must be pure: it runs again when the language changes. */
   describeData(data: Data, localization: Localization): CategoryContent;
 }

@@ -1,6 +1,7 @@
 import {
   useQueries,
   useQuery,
+  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -40,7 +41,20 @@ export function useCategoryContent(
     [category, services, localization],
   );
   const query = useQuery({ ...options, enabled: useIsScreenActive() });
-  useLiveRefresh(query.refetch, category.isLive);
+  const queryClient = useQueryClient();
+
+  useLiveRefresh(async () => {
+    const previousData = queryClient.getQueryData(options.queryKey);
+    if (category.refreshData === undefined || previousData === undefined) {
+      await query.refetch({ cancelRefetch: false });
+      return;
+    }
+    const data = await category.refreshData(services.probe, previousData);
+    // A full read that finished in the meantime must not be overwritten.
+    if (queryClient.getQueryData(options.queryKey) === previousData) {
+      queryClient.setQueryData(options.queryKey, data);
+    }
+  }, category.isLive);
   return query;
 }
 

@@ -1,23 +1,23 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useSetting } from '../store/settingsStore';
 import { observeTicks } from './observeTicks';
 import { useIsScreenActive } from './useIsScreenActive';
 
-/** Calls `refetch` at the refresh interval while `isLive` and the screen is active. */
+/** Calls `refreshData` at the refresh interval while `isLive` and the screen is active. */
 export function useLiveRefresh(
-  refetch: UseQueryResult['refetch'],
+  refreshData: () => Promise<unknown>,
   isLive: boolean,
 ): void {
   const isScreenActive = useIsScreenActive();
   const refreshSec = useSetting('refreshSec');
+  const handleTick = useEffectEvent(refreshData);
 
   useEffect(() => {
     if (!isLive || !isScreenActive) return;
     const subscription = observeTicks(
-      () => refetch({ cancelRefetch: false }),
+      () => handleTick(),
       refreshSec * 1000,
     ).subscribe();
     return () => subscription.unsubscribe();
-  }, [refetch, isLive, isScreenActive, refreshSec]);
+  }, [isLive, isScreenActive, refreshSec]);
 }
