@@ -9,6 +9,7 @@ import {
 import { DeleteAllDataContext } from '../hooks/useDeleteAllData';
 import { ServicesContext } from '../services/ServicesContext';
 import type { Services } from '../services/types';
+import { connectCrashReporter } from '../store/crashReporting';
 import { StoreScope, StoreScopeContext } from '../store/storeScope';
 
 interface DataState {
@@ -30,7 +31,9 @@ function createDataState(services: Services, generation: number): DataState {
       mutations: { networkMode: 'always' },
     },
   });
-  return { generation, storeScope: new StoreScope(services), queryClient };
+  const storeScope = new StoreScope(services);
+  connectCrashReporter(storeScope);
+  return { generation, storeScope, queryClient };
 }
 
 interface DataProviderProps {

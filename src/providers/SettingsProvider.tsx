@@ -7,13 +7,12 @@ import {
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { useCrashReporting } from '../hooks/useCrashReporting';
 import { createI18n } from '../i18n/createI18n';
 import { useServices } from '../services/ServicesContext';
 import { useSetting } from '../store/settingsStore';
 import { ThemeProvider } from '../theme/ThemeProvider';
 
-/** Applies the language, the theme and the crash reporting opt-in. */
+/** Applies the language and the theme. */
 export function SettingsProvider({
   children,
 }: {
@@ -32,7 +31,6 @@ export function SettingsProvider({
   useEffect(() => {
     services.setNativeThemeMode(themeMode);
   }, [services, themeMode]);
-  useCrashReporting();
 
   return (
     <I18nextProvider i18n={i18n}>
