@@ -20,7 +20,9 @@ export function AuditControls({
 }: {
   phone: SimulatedPhone;
 }): ReactElement {
-  const { debugging, areDebugSettingsMasked } = useStore(phone.audit);
+  const { debugging, areDebugSettingsMasked, hasWorkProfile } = useStore(
+    phone.audit,
+  );
   const isDumpLoaded = useStore(
     phone.system,
     state => state.getpropDump !== null,
@@ -55,6 +57,15 @@ export function AuditControls({
         onChange={value =>
           changeAndroidSetting(phone, () =>
             phone.audit.setState({ areDebugSettingsMasked: value }),
+          )
+        }
+      />
+      <CheckboxControl
+        label="Work profile"
+        value={hasWorkProfile}
+        onChange={value =>
+          changeAndroidSetting(phone, () =>
+            phone.audit.setState({ hasWorkProfile: value }),
           )
         }
       />

@@ -8,6 +8,7 @@ import { getSdkLevel } from '../system/systemState';
 import { type AuditState, MANAGED_USER_TYPE } from './auditState';
 
 const CURRENT_USER = { userId: 0, userType: 'android.os.usertype.full.SYSTEM' };
+const WORK_PROFILE = { userId: 10, userType: MANAGED_USER_TYPE };
 const FIRST_SDK_WITH_USER_TYPES = 35;
 
 function createDebugSettings({
@@ -29,20 +30,16 @@ function createDebugSettings({
 }
 
 function createManagementState(phone: SimulatedPhone): ManagementState {
-  const { deviceOwnerPackage, profileOwnerPackage, otherProfiles } =
+  const { deviceOwnerPackage, hasWorkProfile, personalProfiles } =
     phone.audit.getState();
   const hasUserTypes = getSdkLevel(phone) >= FIRST_SDK_WITH_USER_TYPES;
-  const hasWorkProfile = otherProfiles.some(
-    ({ userType }) => userType === MANAGED_USER_TYPE,
-  );
-  const adminRoles = [deviceOwnerPackage, profileOwnerPackage]
-    .filter(name => name !== null)
-    .map(packageName => ({
-      packageName,
-      isDeviceOwner: packageName === deviceOwnerPackage,
-      isProfileOwner: packageName === profileOwnerPackage,
-    }));
-  const profiles = [CURRENT_USER, ...otherProfiles].map(
+  const workProfiles = hasWorkProfile ? [WORK_PROFILE] : [];
+  const adminRoles = phone.apps.getState().adminPackages.map(packageName => ({
+    packageName,
+    isDeviceOwner: packageName === deviceOwnerPackage,
+    isProfileOwner: false,
+  }));
+  const profiles = [CURRENT_USER, ...workProfiles, ...personalProfiles].map(
     ({ userId, userType }) => ({
       userId,
       isCurrentUser: userId === CURRENT_USER.userId,

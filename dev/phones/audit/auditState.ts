@@ -1,5 +1,6 @@
 import { EACCES, NO_ERROR } from '../../../src/domain/audit/errno';
 import type { SelinuxEnforceFile } from '../../../src/probe/schemas/audit/securityFacts';
+import { PACKAGE_NAMES } from '../apps/packageNames';
 import type { PhoneProfile } from '../profiles';
 import type { SimulatedPhone } from '../simulatedPhone';
 import { createMountTable } from './mountTables';
@@ -21,8 +22,9 @@ export interface AuditState {
   /** Makes the USB and developer settings read 0, as newer Android builds do. */
   areDebugSettingsMasked: boolean;
   deviceOwnerPackage: string | null;
-  profileOwnerPackage: string | null;
-  otherProfiles: { userId: number; userType: string }[];
+  hasWorkProfile: boolean;
+  /** Clone profiles and the like; the work profile is not among them. */
+  personalProfiles: { userId: number; userType: string }[];
   mountTable: string;
   /** The result of `stat`, by path. Any other path gives ENOENT. */
   errnoByPath: Record<string, number>;
@@ -38,8 +40,8 @@ const STOCK_STATE: AuditState = {
   },
   areDebugSettingsMasked: false,
   deviceOwnerPackage: null,
-  profileOwnerPackage: null,
-  otherProfiles: [
+  hasWorkProfile: false,
+  personalProfiles: [
     { userId: 11, userType: 'android.os.usertype.profile.CLONE' },
   ],
   mountTable: createMountTable('ro'),
@@ -55,8 +57,8 @@ const STOCK_STATE: AuditState = {
 const OVERRIDES_BY_PROFILE: Partial<Record<PhoneProfile, Partial<AuditState>>> =
   {
     managed: {
-      otherProfiles: [
-        { userId: 10, userType: MANAGED_USER_TYPE },
+      deviceOwnerPackage: PACKAGE_NAMES.deviceManager,
+      personalProfiles: [
         // Samsung's Secure Folder also reports itself as managed.
         { userId: 150, userType: MANAGED_USER_TYPE },
       ],
@@ -68,7 +70,7 @@ const OVERRIDES_BY_PROFILE: Partial<Record<PhoneProfile, Partial<AuditState>>> =
         isUsbEnabled: true,
         isWirelessEnabled: false,
       },
-      otherProfiles: [],
+      personalProfiles: [],
       mountTable: createMountTable('rw'),
       errnoByPath: {
         '/system/bin/su': NO_ERROR,

@@ -2,7 +2,7 @@ import { type Fact, isKnown, mapFact } from '../facts';
 import type {
   CheckId,
   Evidence,
-  ListedApp,
+  ReportedApp,
   SecurityCheck,
   Verdict,
 } from './securityCheck';
@@ -11,7 +11,7 @@ export function createCheck(
   id: CheckId,
   verdict: Verdict,
   evidence: Evidence[],
-  apps: ListedApp[] = [],
+  apps: ReportedApp[] = [],
 ): SecurityCheck {
   const findingApps = apps.filter(app => app.note !== 'system');
   const systemApps = apps.filter(app => app.note === 'system');

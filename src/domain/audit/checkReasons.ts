@@ -7,6 +7,7 @@ export const CHECK_REASONS = [
   'timeout',
   'unrecognizedValue',
   'incompleteAppList',
+  'unverifiedAppList',
   'unreadApps',
   // admin
   'userAdmins',

@@ -35,10 +35,12 @@ export type CheckId = (typeof CHECK_IDS)[number];
 export type CheckStatus = (typeof CHECK_STATUSES)[number];
 export type AppNote = (typeof APP_NOTES)[number];
 
-export interface ListedApp {
+export interface ReportedApp {
   packageName: string;
   label: string | null;
   note: AppNote | null;
+  /** `null` when the install source was not read. */
+  isSideloaded: boolean | null;
 }
 
 /** One raw fact that a verdict rests on. `source` is never translated. */
@@ -58,7 +60,7 @@ export interface SecurityCheck extends Verdict {
   /** The package names behind the finding. */
   items: string[];
   /** The apps of `items`, then the system apps that are listed as information. */
-  apps: ListedApp[];
+  apps: ReportedApp[];
   evidence: Evidence[];
 }
 

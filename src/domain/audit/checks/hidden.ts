@@ -1,0 +1,104 @@
+import type { AppList } from '../../apps/appList';
+import type { InstalledApp } from '../../apps/installedApp';
+import { getValueOrNull, isKnown } from '../../facts';
+import {
+  createAppListEvidence,
+  createReportedApp,
+  createShortListVerdict,
+  listKnownApps,
+} from '../appEvidence';
+import type { AuditFacts } from '../auditFacts';
+import {
+  createCheck,
+  createEvidence,
+  createUnknownVerdict,
+} from '../checkBuilders';
+import type {
+  AppNote,
+  Evidence,
+  ReportedApp,
+  SecurityCheck,
+  Verdict,
+} from '../securityCheck';
+
+const PLAY_STORE_PACKAGE = 'com.android.vending';
+const PLAY_SERVICE_PACKAGES = [
+  'com.google.android.safetycore',
+  'com.google.android.contactkeys',
+];
+const ORDINARY_NOTES: readonly (AppNote | null)[] = [
+  'playService',
+  'keyboard',
+  'wallpaper',
+  'widget',
+];
+
+// Any app can take one of these names, so the installer must match as well.
+function isPlayService({ packageName, installSource }: InstalledApp): boolean {
+  const source = getValueOrNull(installSource);
+  return (
+    PLAY_SERVICE_PACKAGES.includes(packageName) &&
+    source?.kind === 'store' &&
+    (source.initiator ?? source.installer) === PLAY_STORE_PACKAGE
+  );
+}
+
+function findNote(app: InstalledApp): AppNote | null {
+  if (app.isSystem) return 'misplacedSystemApp';
+  if (app.isEnabled === false) return 'disabledApp';
+  if (app.launcherEntry === 'disabled') return 'disabledIcon';
+  if (isPlayService(app)) return 'playService';
+  if (app.isKeyboard) return 'keyboard';
+  if (app.isWallpaper) return 'wallpaper';
+  return app.hasWidget ? 'widget' : null;
+}
+
+function isExplained({ note, isSideloaded }: ReportedApp): boolean {
+  return ORDINARY_NOTES.includes(note) && isSideloaded === false;
+}
+
+function decideVerdict(appList: AppList, hiddenApps: ReportedApp[]): Verdict {
+  if (hiddenApps.length > 0) {
+    const detail = hiddenApps.every(isExplained)
+      ? 'explainedHiddenApps'
+      : 'hiddenApps';
+    return { status: 'warn', detail };
+  }
+  const { launcherPackages } = appList;
+  if (!isKnown(launcherPackages)) return createUnknownVerdict(launcherPackages);
+  if (!appList.isFull) return createShortListVerdict(appList);
+  return listKnownApps(appList).some(app => app.isHidden === null)
+    ? { status: 'unknown', detail: 'unreadApps' }
+    : { status: 'pass', detail: 'noHiddenApps' };
+}
+
+function createHiddenAppEvidence(app: InstalledApp): Evidence {
+  const value = app.isSystem
+    ? `FLAG_SYSTEM=true sourceDir=${app.sourceDir}`
+    : `FLAG_SYSTEM=false LAUNCHER=${app.launcherEntry}`;
+  return { source: app.packageName, fact: { value } };
+}
+
+export function checkHiddenApps({ appList }: AuditFacts): SecurityCheck {
+  const hiddenApps = listKnownApps(appList).filter(app => app.isHidden);
+  const reportedApps = hiddenApps.map(app =>
+    createReportedApp(app, findNote(app)),
+  );
+  return createCheck(
+    'hidden',
+    decideVerdict(appList, reportedApps),
+    [
+      createAppListEvidence(appList),
+      createEvidence(
+        'queryIntentActivities(LAUNCHER).size',
+        appList.launcherPackages,
+        ({ length }) => String(length),
+      ),
+      ...hiddenApps.map(createHiddenAppEvidence),
+    ],
+    [
+      ...reportedApps.filter(app => !isExplained(app)),
+      ...reportedApps.filter(isExplained),
+    ],
+  );
+}
