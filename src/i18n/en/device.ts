@@ -1,6 +1,12 @@
 export const device = {
   groups: {
-    categories: 'This phone',
+    phone: 'This phone',
+    connections: 'Connections',
+    tools: 'Tools',
+  },
+  tools: {
+    noScan: 'Find the devices on your Wi-Fi',
+    lastScan: 'Last saved scan: {{date}}',
   },
   readFailed: 'Could not read this category',
   search: {

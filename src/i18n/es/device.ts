@@ -3,7 +3,13 @@ import type { Translation } from '../Translation';
 
 export const device: Translation<typeof english> = {
   groups: {
-    categories: 'Este teléfono',
+    phone: 'Este teléfono',
+    connections: 'Conexiones',
+    tools: 'Herramientas',
+  },
+  tools: {
+    noScan: 'Encuentra los dispositivos de tu Wi-Fi',
+    lastScan: 'Último escaneo guardado: {{date}}',
   },
   readFailed: 'No se pudo leer esta categoría',
   search: {

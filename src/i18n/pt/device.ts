@@ -3,7 +3,13 @@ import type { Translation } from '../Translation';
 
 export const device: Translation<typeof english> = {
   groups: {
-    categories: 'Este celular',
+    phone: 'Este celular',
+    connections: 'Conexões',
+    tools: 'Ferramentas',
+  },
+  tools: {
+    noScan: 'Encontre os dispositivos no seu Wi-Fi',
+    lastScan: 'Última varredura salva: {{date}}',
   },
   readFailed: 'Não foi possível ler esta categoria',
   search: {
