@@ -1,6 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
 import type { ByteSource } from '../../domain/apk/byteSource';
+import type { DeflatedRange } from '../../domain/apk/readApkFile';
 import type { Fact } from '../../domain/facts';
 import type { FactReader } from '../factReader';
 import {
@@ -20,12 +21,6 @@ const base64Schema = z.string();
 
 export interface NativeFile extends ByteSource {
   handle: number;
-}
-
-export interface DeflatedRange {
-  offset: number;
-  compressedSize: number;
-  size: number;
 }
 
 function createNativeFile(

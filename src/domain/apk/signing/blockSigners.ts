@@ -1,0 +1,61 @@
+import { parseAsn1 } from './asn1';
+import {
+  calculateFingerprint,
+  describeCertificate,
+  type SignerCertificate,
+} from './certificate';
+import { FieldCursor } from './FieldCursor';
+import type { BlockScheme } from './signingBlock';
+
+const PROOF_OF_ROTATION_ATTRIBUTE_ID = 0x3ba06f8c;
+
+export interface SchemeSigners {
+  signers: SignerCertificate[];
+  /** The SHA-256 of each certificate in a key rotation, oldest first. */
+  lineageSha256: string[];
+}
+
+function parseLineage(attributes: FieldCursor[]): string[] {
+  const proof = attributes.find(
+    attribute => attribute.readUint32() === PROOF_OF_ROTATION_ATTRIBUTE_ID,
+  );
+  if (proof === undefined) return [];
+  proof.readUint32(); // The format version.
+  return proof.readRemainingFields().map(node => {
+    const signedData = node.readField();
+    return calculateFingerprint(signedData.readField().bytes);
+  });
+}
+
+function readCoversSdk(
+  signedData: FieldCursor,
+  deviceSdk: number | null,
+): boolean {
+  const minSdk = signedData.readUint32();
+  const maxSdk = signedData.readUint32();
+  return deviceSdk === null || (minSdk <= deviceSdk && deviceSdk <= maxSdk);
+}
+
+/** Parses the signers of `block` that apply to `deviceSdk`, or all if it is `null`. */
+export function parseBlockSigners(
+  scheme: BlockScheme,
+  block: Uint8Array,
+  deviceSdk: number | null,
+): SchemeSigners {
+  const result: SchemeSigners = { signers: [], lineageSha256: [] };
+  for (const signer of new FieldCursor(block)
+    .readField()
+    .readRemainingFields()) {
+    const signedData = signer.readField();
+    signedData.skipField(); // The content digests.
+    const certificates = signedData.readField();
+    if (scheme !== 'v2') {
+      if (!readCoversSdk(signedData, deviceSdk)) continue;
+      const attributes = signedData.readField().readRemainingFields();
+      result.lineageSha256.push(...parseLineage(attributes));
+    }
+    const { bytes } = certificates.readField();
+    result.signers.push(describeCertificate(parseAsn1(bytes), bytes));
+  }
+  return result;
+}
