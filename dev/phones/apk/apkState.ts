@@ -9,16 +9,21 @@ export interface ApkState {
   archiveParserResult: ArchiveParserResult;
   /** Documents open as pipes, as those of some cloud providers do. */
   areDocumentsPipes: boolean;
+  /** The time that each read of a directory's entries takes. */
+  directoryLatencyMs: number;
   canRequestInstalls: boolean;
   areLaunchesRefused: boolean;
   /** A file that another app has opened with Sonda. */
   incomingFile: IncomingFile | null;
 }
 
-export const createApkState: (profile: PhoneProfile) => ApkState = () => ({
-  archiveParserResult: 'never',
-  areDocumentsPipes: false,
-  canRequestInstalls: false,
-  areLaunchesRefused: false,
-  incomingFile: null,
-});
+export function createApkState(profile: PhoneProfile): ApkState {
+  return {
+    archiveParserResult: 'never',
+    areDocumentsPipes: false,
+    directoryLatencyMs: profile === 'crowded' ? 100 : 0,
+    canRequestInstalls: false,
+    areLaunchesRefused: false,
+    incomingFile: null,
+  };
+}

@@ -1,4 +1,4 @@
-import type { FactJson } from '../sourceTypes';
+import type { FactJson, SourceEvent } from '../sourceTypes';
 
 /**
  * The caller chooses each `handle`, so that `closeHandle` can cancel a call that
@@ -26,4 +26,30 @@ export interface FileSource {
   closeHandle(handle: number): FactJson;
 }
 
-export type ApkSource = FileSource;
+export interface DocumentSource {
+  /** Opens the children of `documentId`, or of the tree's root if it is empty. */
+  openDirectory(handle: number, treeUri: string, documentId: string): FactJson;
+  /** Fewer than `maxCount` entries means that the directory has ended. */
+  readDirectoryEntries(handle: number, maxCount: number): FactJson;
+  /** The file that another app has opened with Sonda. It is reported once. */
+  takeIncomingFile(): FactJson;
+  onIncomingIntent: SourceEvent;
+}
+
+export interface InstallerSource {
+  readInstallSupport(): FactJson;
+  /** Runs Android's package parser on `handle`, without and with certificates. */
+  parseArchive(handle: number): FactJson;
+  /** Hands the cache file `handle` to the system installer. */
+  startInstaller(handle: number): FactJson;
+}
+
+export interface ActivitySource {
+  readActivities(packageName: string): FactJson;
+  launchActivity(packageName: string, className: string): FactJson;
+}
+
+export type ApkSource = FileSource &
+  DocumentSource &
+  InstallerSource &
+  ActivitySource;

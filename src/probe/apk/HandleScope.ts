@@ -1,8 +1,6 @@
-import { z } from 'zod';
 import type { FactReader } from '../factReader';
+import { completionSchema } from '../schemas/apk/files';
 import { FileReadError } from './FileReadError';
-
-const completionSchema = z.literal(true);
 
 let lastHandle = 0;
 

@@ -13,7 +13,7 @@ import { FileReadError, requireFileFact } from './FileReadError';
 import { type HandleScope, runInHandleScope } from './HandleScope';
 
 // A cloud provider downloads the file before it returns a descriptor.
-const FILE_ACCESS_TIMEOUT_MS = 20_000;
+export const FILE_ACCESS_TIMEOUT_MS = 20_000;
 const CACHE_WRITE_TIMEOUT_MS = 300_000;
 const MAX_CACHE_FILE_SIZE = 8 * 1024 ** 3;
 
@@ -82,13 +82,12 @@ export async function inflateToCache(
   return createNativeFile(scope, handle, requireWrittenSize(cacheWrite));
 }
 
-/** Opens `uri` for range reads. `onCopyStart` runs if it must be copied first. */
-export async function openNativeFile(
+/** Opens `uri` as `handle`. Resolves to `null` if it is a pipe. */
+export async function openSeekableFile(
   scope: HandleScope,
+  handle: number,
   uri: string,
-  onCopyStart?: () => void,
-): Promise<NativeFile> {
-  const handle = scope.allocateHandle();
+): Promise<NativeFile | null> {
   const openedFile = await scope.reader.runCommand({
     method: 'openFile',
     args: [handle, uri],
@@ -96,7 +95,18 @@ export async function openNativeFile(
     timeoutMs: FILE_ACCESS_TIMEOUT_MS,
   });
   const { sizeBytes } = requireFileFact(openedFile);
-  if (sizeBytes !== null) return createNativeFile(scope, handle, sizeBytes);
+  return sizeBytes === null ? null : createNativeFile(scope, handle, sizeBytes);
+}
+
+/** Opens `uri` for range reads. `onCopyStart` runs if it must be copied first. */
+export async function openNativeFile(
+  scope: HandleScope,
+  uri: string,
+  onCopyStart?: () => void,
+): Promise<NativeFile> {
+  const handle = scope.allocateHandle();
+  const file = await openSeekableFile(scope, handle, uri);
+  if (file !== null) return file;
   onCopyStart?.();
   return copyToCache(scope, handle);
 }

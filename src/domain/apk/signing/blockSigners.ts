@@ -1,4 +1,4 @@
-import { parseAsn1 } from './asn1';
+import { parseAsn1 } from '../../asn1';
 import {
   calculateFingerprint,
   describeCertificate,

@@ -9,7 +9,7 @@ import {
   UTCTime,
 } from 'asn1js';
 import { enforceLimit, LIMITS } from '../limits';
-import { hasContextTag, listChildNodes } from './asn1';
+import { hasContextTag, listChildNodes } from '../../asn1';
 
 const ATTRIBUTE_NAME_BY_OID = new Map([
   ['2.5.4.3', 'CN'],

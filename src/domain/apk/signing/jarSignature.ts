@@ -1,7 +1,7 @@
 import { enforceLimit, LIMITS } from '../limits';
 import type { ZipEntry } from '../zip/directoryRecords';
 import { getEntryReadSize, type ZipArchive } from '../zip/ZipArchive';
-import { hasContextTag, listChildNodes, parseAsn1 } from './asn1';
+import { hasContextTag, listChildNodes, parseAsn1 } from '../../asn1';
 import {
   describeCertificate,
   formatDistinguishedName,

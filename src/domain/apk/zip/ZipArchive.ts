@@ -19,8 +19,9 @@ import {
 import { createInflatedSource } from './inflatedSource';
 
 const LOCAL_HEADER_SIZE = 30;
-// A page must hold the largest record: a header and three 64 kB fields.
-const DIRECTORY_PAGE_SIZE = 200 * 1024;
+const FIRST_PAGE_SIZE = 8 * 1024;
+// This holds the largest possible record: a header and three 64 kB fields.
+const MAX_PAGE_SIZE = 200 * 1024;
 const DEFLATED_BUFFER_SIZE = 64 * 1024;
 
 /** A zip file whose directory is read in pages, only as far as a lookup needs. */
@@ -28,6 +29,7 @@ export class ZipArchive {
   private readonly entriesByName = new Map<string, ZipEntry>();
   private scannedRecordCount = 0;
   private scannedByteCount = 0;
+  private pageSize = FIRST_PAGE_SIZE;
 
   private constructor(
     readonly source: ByteSource,
@@ -93,15 +95,16 @@ export class ZipArchive {
 
   private async scanNextPage(): Promise<void> {
     const { offset, size, entryCount } = this.directory;
-    const pageSize = Math.min(
-      DIRECTORY_PAGE_SIZE,
-      size - this.scannedByteCount,
-    );
+    const readSize = Math.min(this.pageSize, size - this.scannedByteCount);
     const page = parseDirectoryPage(
-      await readBytes(this.source, offset + this.scannedByteCount, pageSize),
+      await readBytes(this.source, offset + this.scannedByteCount, readSize),
       entryCount - this.scannedRecordCount,
       this.isNameSelected,
     );
+    if (page.recordCount === 0 && this.pageSize === MAX_PAGE_SIZE) {
+      throw new RangeError('Expected a central directory record');
+    }
+    this.pageSize = MAX_PAGE_SIZE;
     this.scannedRecordCount += page.recordCount;
     this.scannedByteCount += page.byteCount;
     for (const entry of page.entries) {

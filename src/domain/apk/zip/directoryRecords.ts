@@ -92,7 +92,5 @@ export function parseDirectoryPage(
     recordCount += 1;
     offset = recordEnd;
   }
-  if (recordCount === 0)
-    throw new RangeError('Expected a central directory record');
   return { entries, recordCount, byteCount: offset };
 }

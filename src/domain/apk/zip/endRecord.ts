@@ -14,6 +14,7 @@ export const ZIP64_MARKER = 0xffffffff;
 const END_SIGNATURE = 0x06054b50;
 const END_SIZE = 22;
 const MAX_COMMENT_SIZE = 0xffff;
+const ZIP64_COUNT_MARKER = 0xffff;
 const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
 const ZIP64_LOCATOR_SIZE = 20;
 const ZIP64_END_SIGNATURE = 0x06064b50;
@@ -47,6 +48,18 @@ async function hasZipPrefix(source: ByteSource): Promise<boolean> {
   if (source.size < 4) return false;
   const prefix = await readView(source, 0, 4);
   return prefix.getUint32(0, true) === LOCAL_HEADER_SIGNATURE;
+}
+
+function hasZip64Marker({
+  entryCount,
+  size,
+  offset,
+}: DirectoryLocation): boolean {
+  return (
+    entryCount === ZIP64_COUNT_MARKER ||
+    size === ZIP64_MARKER ||
+    offset === ZIP64_MARKER
+  );
 }
 
 async function readZip64Location(
@@ -96,9 +109,11 @@ export async function readDirectoryLocation(
       (await hasZipPrefix(source)) ? 'truncated' : 'notZip',
     );
   }
-  const location =
-    (await readZip64Location(source, endOffset)) ??
-    (await readZip32Location(source, endOffset));
+  const zip32Location = await readZip32Location(source, endOffset);
+  const zip64Location = hasZip64Marker(zip32Location)
+    ? await readZip64Location(source, endOffset)
+    : null;
+  const location = zip64Location ?? zip32Location;
   enforceLimit(LIMITS.zipEntryCount, location.entryCount);
   assertRange(endOffset, location.offset, location.size);
   enforceLimit(LIMITS.zipDirectorySize, location.size);

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 const byteCountSchema = z.int().nonnegative();
 
+/** The result of a command that reports nothing but its success. */
+export const completionSchema = z.literal(true);
+
 export const openedFileSchema = z.object({
   /** `null` for a pipe, which must be copied before ranges can be read. */
   sizeBytes: byteCountSchema.nullable(),
@@ -19,6 +22,8 @@ export const directoryEntrySchema = z.object({
   mimeType: z.string().nullable().catch(null),
   sizeBytes: byteCountSchema.nullable().catch(null),
 });
+
+export const directoryEntriesSchema = z.array(directoryEntrySchema);
 
 export const incomingFileSchema = z.object({
   uri: z.string(),
