@@ -190,3 +190,9 @@ export const MONITORING_APP = createUserApp(
     apkBytes: 3_870_000,
   },
 );
+
+/** The app that the panel installs. */
+export const SIDELOADED_APP = createUserApp(
+  ['com.example.flashlight', 'Bright Flashlight', 'bolt', 'CAMERA', LOCATION],
+  { installSource: FILE_INSTALL },
+);

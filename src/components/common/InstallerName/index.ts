@@ -1,0 +1,13 @@
+import type { TFunction } from 'i18next';
+import type { InstallSource } from '../../../domain/apps/installSource';
+import { sanitizeText } from '../../../domain/text/sanitizeText';
+
+/** For example "Google Play" or "Installed from a file". */
+export function formatInstallerName(
+  { kind, storeName, initiator, installer }: InstallSource,
+  t: TFunction<'apps'>,
+): string {
+  const packageName = sanitizeText(initiator ?? installer ?? '');
+  if (kind === 'store') return storeName ?? packageName;
+  return t(`installer.${kind}`, { packageName });
+}
