@@ -1,1 +1,298 @@
-export const apk = {} as const;
+export const apk = {
+  unnamedFile: 'Unnamed file',
+  explorer: {
+    title: 'File explorer',
+    pickFiles: 'Pick files',
+    pickDirectory: 'Pick a folder',
+    pickFailed: 'Could not open the file picker',
+    introLabel: 'APK files',
+    introHeadline: 'Know a file before you install it',
+    introCaption:
+      'See what it is, who signed it and what it would change on this phone.',
+    downloadHint:
+      'Android does not let apps pick the Download folder. Use “Pick files” to choose the files inside it.',
+    search: 'Search by file name',
+    fileCount_one: '{{total}} file',
+    fileCount_other: '{{total}} files',
+    listing: 'Looking through the folder…',
+    cancelled: 'Stopped early. There may be more.',
+    skipped_one: '{{total}} folder could not be read.',
+    skipped_other: '{{total}} folders could not be read.',
+    bundleSummary_one: 'Bundle of {{total}} APK',
+    bundleSummary_other: 'Bundle of {{total}} APKs',
+    emptyTitle: 'No APK files found',
+    emptyMessage:
+      'Sonda looks for names that end in .apk, .apks, .xapk or .apkm. Use “Pick files” to open any other file.',
+    failedTitle: 'Could not read this folder',
+    failedMessage:
+      'Android did not list its files. Try again, or pick the folder again.',
+  },
+  noMatches: {
+    title: 'No matches',
+    message: 'Check the spelling, or clear the search.',
+  },
+  invalid: {
+    title: 'Not a valid APK',
+    empty: 'The file is empty. Download it again.',
+    notZip:
+      'It is another kind of file: every APK is a zip archive, and this is not.',
+    truncated:
+      'The file is cut off, as when a download is interrupted. Download it again.',
+    damagedZip: 'The archive is damaged. Download it again.',
+    duplicateEntry:
+      'The archive holds two files with the same name, which Android refuses.',
+    noManifest:
+      'It is a zip archive, but it holds no app: AndroidManifest.xml is missing.',
+    damagedManifest:
+      'The part that describes the app, AndroidManifest.xml, is damaged.',
+    noBaseApk:
+      'The bundle holds parts of an app, but Sonda found no base APK among them.',
+    sizeLimit:
+      'One of its parts is far larger than in any real app, so Sonda stopped reading.',
+    countLimit:
+      'It lists far more items than any real app, so Sonda stopped reading.',
+    nestingLimit:
+      'Its contents are nested more deeply than in any real app, so Sonda stopped reading.',
+  },
+  unreadable: {
+    title: 'Could not read this file',
+    absent: 'The file is no longer there. It may have been moved or deleted.',
+    denied: 'Android did not let Sonda open it. Pick the file again.',
+    error:
+      'Android reported an error while reading it. The file itself may be intact.',
+    timeout:
+      'It took too long to open. If it is in cloud storage, download it first.',
+    noSpace:
+      'There is not enough free storage to unpack it. Free some and try again.',
+    sizeExceeded: 'It is too large to unpack.',
+    cancelled: 'Reading was cancelled.',
+  },
+  detail: {
+    title: 'APK file',
+    unpackingTitle: 'Unpacking…',
+    unpackingMessage:
+      'Sonda needs a temporary copy to read this file, and deletes it afterwards.',
+  },
+  impact: {
+    label: 'What installing would do',
+    versionChange: {
+      newApp: 'New app',
+      update: 'Update',
+      sameVersion: 'Same version',
+      downgrade: 'Downgrade',
+      unknown: 'Could not compare',
+    },
+    caption: {
+      newApp: 'This app is not installed in this profile.',
+      update: 'From {{installedVersion}} to {{fileVersion}}',
+      sameVersion: 'Version {{installedVersion}} is already installed.',
+      downgrade: 'From {{installedVersion}} back to {{fileVersion}}',
+      unknown:
+        'Android did not say whether this app is installed, or which version.',
+    },
+    refused: 'Android would refuse it',
+    addedCount_one: '{{total}} permission added',
+    addedCount_other: '{{total}} permissions added',
+    removedCount_one: '{{total}} permission removed',
+    removedCount_other: '{{total}} permissions removed',
+    samePermissions: 'Same permissions',
+    added: 'Permissions added',
+    removed: 'Permissions removed',
+  },
+  findings: {
+    failedVerification: {
+      title: 'The signature does not verify',
+      message:
+        'Android rejects it. The file may have been changed after it was signed.',
+    },
+    different: {
+      title: 'Another signer',
+      message:
+        'The installed app was signed with another key, so this file cannot replace it. It may come from another store, or be an imitation.',
+    },
+    earlierKey: {
+      title: 'An earlier key',
+      message:
+        'The installed app has moved on from the key that this file names. Android usually refuses to go back.',
+    },
+    same: {
+      title: 'Same signer',
+      message:
+        'Android confirmed that it is signed with the installed app’s key.',
+    },
+    rotated: {
+      title: 'Same signer, new key',
+      message:
+        'Android confirmed that the installed app’s key approved this file’s key.',
+    },
+    claimsSame: {
+      title: 'Claims the same signer',
+      message:
+        'It names the installed app’s key. Android has not confirmed this.',
+    },
+    claimsRotated: {
+      title: 'Claims the same signer, with a new key',
+      message:
+        'It says that the installed app’s key approved its own. Android has not confirmed this.',
+    },
+    downgrade: {
+      title: 'Older than the installed app',
+      message: 'Android does not replace an app with an older version.',
+    },
+    needsNewerAndroid: {
+      title: 'Needs a newer Android',
+      message: 'It needs API {{minSdk}}, and this phone has API {{deviceSdk}}.',
+    },
+    needsOtherProcessor: {
+      title: 'Needs another processor',
+      message: 'Its code is built for {{abis}}, which this phone does not run.',
+    },
+    targetTooOld: {
+      title: 'Targets an Android too old to install',
+      message:
+        'It was made for API {{targetSdk}}, which this phone no longer accepts.',
+    },
+    unsigned: {
+      title: 'Not signed',
+      message: 'Android installs only signed files.',
+    },
+    testOnly: {
+      title: 'A test build',
+      message: 'It can be installed only with developer tools.',
+    },
+    loneSplit: {
+      title: 'Only one part of an app',
+      message: 'It is a split, which cannot be installed without its base APK.',
+    },
+    missingSplits: {
+      title: 'Parts are missing',
+      message: 'This base APK cannot be installed without its splits.',
+    },
+    signerUnknown: {
+      title: 'Signers not compared',
+      message: 'The file’s signer or the installed app’s could not be read.',
+    },
+    permissionsUnknown: {
+      title: 'Permissions not compared',
+      message: 'The installed app’s permissions could not be read.',
+    },
+    compatibilityUnknown: {
+      title: 'Compatibility not checked',
+      message: 'This phone’s Android version or processor could not be read.',
+    },
+  },
+  install: {
+    action: 'Install',
+    question: 'Hand this file to the installer?',
+    message:
+      'Android’s installer opens next, and asks you again before it installs anything.',
+    consentNeeded: 'Android will first ask you to allow installs from Sonda.',
+    confirm: 'Open installer',
+    fileChanged: 'The file has changed since Sonda read it. Open it again.',
+    noSpace: 'Not enough free storage to prepare this file.',
+  },
+  signature: {
+    title: 'Signature',
+    check: 'Android’s check',
+    status: {
+      pending: 'Checking…',
+      verified: 'Verified',
+      notChecked: 'Not checked',
+      failed: 'Does not verify',
+    },
+    explanation: {
+      pending: 'Until Android has checked it, the file only claims its signer.',
+      verified:
+        'The file is unchanged since this key signed it. That does not tell you who holds the key.',
+      notChecked:
+        'Android has not checked this file, so it only claims its signer.',
+      failed: 'Android rejects the signature, so the signer is only a claim.',
+    },
+    unsigned: 'This file is not signed, so nothing shows who made it.',
+    unreadable:
+      'The file has a signature, but Sonda could not read a signer for this phone from it.',
+    signer: 'Signer',
+    claimedSigner: 'Claimed signer',
+    signerNote:
+      'Anyone can write any name here. Only the fingerprint identifies the key.',
+    sha256: 'Certificate SHA-256',
+    validFrom: 'Valid from',
+    validUntil: 'Valid until',
+    earlierKey: 'Earlier key',
+    schemes: 'Signature schemes',
+    compare: 'Compare with a SHA-256 fingerprint',
+    match: {
+      empty: 'Paste the fingerprint that the developer publishes.',
+      invalid: 'A SHA-256 fingerprint has 64 characters, 0–9 and A–F.',
+      signer: 'Matches the signer',
+      claimedSigner: 'Matches the claimed signer',
+      earlierKey: 'Matches an earlier key that the file names',
+      none: 'Does not match',
+    },
+  },
+  roles: {
+    title: 'Can become, if you allow it',
+    deviceAdmin: 'Device admin',
+    accessibilityService: 'Accessibility service',
+    notificationListener: 'Notification listener',
+    risk: {
+      deviceAdmin: 'It could lock or erase this phone.',
+      accessibilityService: 'It could read the screen and tap for you.',
+      notificationListener: 'It could read your notifications.',
+    },
+  },
+  components: {
+    title: 'Components',
+    activity: 'Activities',
+    service: 'Services',
+    receiver: 'Receivers',
+    provider: 'Providers',
+    exportedCount: '{{exported}} of {{total}} exported',
+    exported: 'Exported',
+    exportUnknown: 'May be exported',
+    requires: 'Needs {{permission}}',
+  },
+  fields: {
+    title: 'Details',
+    packageName: 'Package',
+    versionName: 'Version',
+    versionCode: 'Version code',
+    minSdk: 'Minimum SDK',
+    targetSdk: 'Target SDK',
+    notDeclared: 'Not declared',
+    splitName: 'Split',
+    abis: 'Native code',
+    debuggable: 'Debuggable',
+    cleartext: 'Unencrypted traffic allowed',
+    cleartextConfigured: 'Set by the app’s own rules',
+    fileName: 'File',
+    fileSize: 'Size',
+  },
+  bundle: {
+    title: 'Bundle',
+    notice:
+      'This is a bundle of APKs, and Sonda shows its base APK. Sonda does not install bundles or have their signatures checked.',
+    base: 'Base APK',
+    splitCount_one: '{{total}} split',
+    splitCount_other: '{{total}} splits',
+  },
+  run: {
+    title: 'Custom run',
+    description: 'Open a chosen screen of an installed app',
+    searchApps: 'Search by name or package',
+    searchActivities: 'Search screens',
+    chooseApp: 'Choose an app',
+    chooseActivity: 'Choose a screen',
+    appsFailedTitle: 'Could not read the apps',
+    appsFailedMessage: 'Android did not list the installed apps.',
+    activitiesFailedTitle: 'Could not read this app’s screens',
+    activitiesFailedMessage:
+      'Android did not list them. The app may have been removed.',
+    noActivitiesTitle: 'No screens to open',
+    noActivitiesMessage:
+      'This app exports no activity that Sonda may open. Go back to choose another app.',
+    question: 'Open this screen?',
+    message: 'It opens in its own app, and may act as soon as it opens.',
+    confirm: 'Open',
+  },
+} as const;

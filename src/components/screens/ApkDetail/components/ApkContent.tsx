@@ -1,0 +1,85 @@
+import { type ReactElement, useMemo } from 'react';
+import { listPermissionNames } from '../../../../domain/apk/manifest/packageInfo';
+import type { ApkFile } from '../../../../domain/apk/readApkFile';
+import { createDeclaredPermissions } from '../../../../domain/apps/permissions';
+import { useApkVerification } from '../../../../hooks/useApkFile';
+import { useLocalization } from '../../../../hooks/useLocalization';
+import { useProbeQuery } from '../../../../hooks/useProbeQuery';
+import { ListCard } from '../../../common/ListCard';
+import { LoadingBlocks } from '../../../common/LoadingBlocks';
+import { Notice } from '../../../common/Notice';
+import { PermissionGroups } from '../../../common/PermissionGroups';
+import { Section } from '../../../common/Section';
+import { ValueRow } from '../../../common/ValueRow';
+import { createDetailRows } from '../apkRows';
+import { BundleSection } from './BundleSection';
+import { ComponentsSection } from './ComponentsSection';
+import { IdentityCard } from './IdentityCard';
+import { ImpactSummary } from './ImpactSummary';
+import { InstallButton } from './InstallButton';
+import { RolesSection } from './RolesSection';
+import { SignatureSection } from './SignatureSection';
+
+const IMPACT_SKELETON_HEIGHTS = [120];
+
+interface ApkContentProps {
+  uri: string;
+  fileName: string | null;
+  file: ApkFile;
+}
+
+export function ApkContent({
+  uri,
+  fileName,
+  file,
+}: ApkContentProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { apk, bundle } = file;
+  const verification = useApkVerification(uri, file);
+  const { data: target } = useProbeQuery({
+    queryKey: ['installTarget', apk.packageName],
+    readData: probe => probe.getInstallTarget(apk.packageName),
+    gcTime: 0,
+  });
+  const permissions = useMemo(
+    () => createDeclaredPermissions(listPermissionNames(apk, null)),
+    [apk],
+  );
+
+  return (
+    <>
+      <IdentityCard apk={apk} />
+      {target === undefined ? (
+        <LoadingBlocks heights={IMPACT_SKELETON_HEIGHTS} />
+      ) : (
+        <ImpactSummary
+          file={file}
+          target={target}
+          verification={verification}
+        />
+      )}
+      {bundle === null ? (
+        <InstallButton
+          uri={uri}
+          file={file}
+          needsConsent={target?.canRequestInstalls === false}
+        />
+      ) : (
+        <Notice icon="boxes-stacked" message={t('apk:bundle.notice')} />
+      )}
+      <SignatureSection signing={apk.signing} verification={verification} />
+      <RolesSection components={apk.components} />
+      <PermissionGroups permissions={permissions} />
+      <ComponentsSection components={apk.components} />
+      <Section label={t('apk:fields.title')}>
+        <ListCard testID="apk-fields">
+          {createDetailRows(file, fileName, localization).map(row => (
+            <ValueRow key={row.label} {...row} />
+          ))}
+        </ListCard>
+      </Section>
+      {bundle !== null && <BundleSection bundle={bundle} />}
+    </>
+  );
+}

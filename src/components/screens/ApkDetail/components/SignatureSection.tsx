@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import type { ApkSigning } from '../../../../domain/apk/signing/apkSigning';
+import type { VerificationState } from '../../../../hooks/useApkFile';
+import { useLocalization } from '../../../../hooks/useLocalization';
+import { ListCard } from '../../../common/ListCard';
+import { ListRow } from '../../../common/ListRow';
+import { Notice } from '../../../common/Notice';
+import { Section } from '../../../common/Section';
+import { StatusBadge } from '../../../common/StatusBadge';
+import { ValueRow } from '../../../common/ValueRow';
+import { createSignerRows } from '../apkRows';
+import { FingerprintComparison } from './FingerprintComparison';
+
+const STATUS_BY_VERIFICATION = {
+  pending: 'unknown',
+  notChecked: 'unknown',
+  verified: 'pass',
+  failed: 'fail',
+} as const;
+
+interface SignatureSectionProps {
+  signing: ApkSigning;
+  verification: VerificationState;
+}
+
+export function SignatureSection({
+  signing,
+  verification,
+}: SignatureSectionProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const isVerified = verification === 'verified';
+
+  if (signing.schemes.length === 0) {
+    return (
+      <Section label={t('apk:signature.title')}>
+        <Notice
+          tone="warn"
+          icon="triangle-exclamation"
+          message={t('apk:signature.unsigned')}
+        />
+      </Section>
+    );
+  }
+  return (
+    <Section label={t('apk:signature.title')}>
+      <ListCard testID="apk-signature">
+        <ListRow
+          title={t('apk:signature.check')}
+          description={t(`apk:signature.explanation.${verification}`)}
+          trailing={
+            <StatusBadge
+              status={STATUS_BY_VERIFICATION[verification]}
+              label={t(`apk:signature.status.${verification}`)}
+            />
+          }
+        />
+        {createSignerRows(signing, isVerified, localization).map(
+          (row, rowIndex) => (
+            <ValueRow key={rowIndex} {...row} />
+          ),
+        )}
+      </ListCard>
+      {signing.signers.length === 0 ? (
+        <Notice
+          tone="warn"
+          icon="triangle-exclamation"
+          message={t('apk:signature.unreadable')}
+        />
+      ) : (
+        <FingerprintComparison signing={signing} isVerified={isVerified} />
+      )}
+    </Section>
+  );
+}
