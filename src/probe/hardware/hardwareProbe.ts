@@ -1,20 +1,28 @@
-import type { Battery } from '../../domain/hardware/battery';
-import type { ByteUsage } from '../../domain/hardware/byteUsage';
-import type { CpuUsage } from '../../domain/hardware/cpu/cpuUsage';
-import type { OsSummary } from '../../domain/hardware/os';
-import type { Sensor } from '../../domain/hardware/sensors/sensor';
 import type { ProbeContext } from '../ProbeContext';
+import { type BatteryProbe, createBatteryProbe } from './batteryProbe';
+import { type CpuProbe, createCpuProbe } from './cpuProbe';
+import { createGraphicsProbe, type GraphicsProbe } from './graphicsProbe';
+import { createMemoryProbe, type MemoryProbe } from './memoryProbe';
+import { createOsProbe, type OsProbe } from './osProbe';
+import { createSensorProbe, type SensorProbe } from './sensorProbe';
+import { createStorageProbe, type StorageProbe } from './storageProbe';
 
-export interface HardwareProbe {
-  /** The use since the previous call. Cheap enough for each tick. */
-  getCpuUsage(): Promise<CpuUsage | null>;
-  getMemoryUsage(): Promise<ByteUsage | null>;
-  getInternalStorageUsage(): Promise<ByteUsage | null>;
-  getBattery(): Promise<Battery>;
-  getOsSummary(): Promise<OsSummary>;
-  getSensors(): Promise<Sensor[] | null>;
+export type HardwareProbe = BatteryProbe &
+  CpuProbe &
+  GraphicsProbe &
+  MemoryProbe &
+  OsProbe &
+  SensorProbe &
+  StorageProbe;
+
+export function createHardwareProbe({ reader }: ProbeContext): HardwareProbe {
+  return {
+    ...createBatteryProbe(reader),
+    ...createCpuProbe(reader),
+    ...createGraphicsProbe(reader),
+    ...createMemoryProbe(reader),
+    ...createOsProbe(reader),
+    ...createSensorProbe(reader),
+    ...createStorageProbe(reader),
+  };
 }
-
-export const createHardwareProbe: (
-  context: ProbeContext,
-) => HardwareProbe = () => ({}) as HardwareProbe;

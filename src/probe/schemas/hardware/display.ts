@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { defineFact } from '../defineFact';
+import { booleanFact, integerFact, positiveFact } from './fields';
+
+const modeSchema = z.object({
+  widthPx: z.int().positive(),
+  heightPx: z.int().positive(),
+  refreshHz: z.number().positive(),
+});
+
+export const displaySchema = z.object({
+  mode: defineFact(modeSchema),
+  supportedModes: defineFact(z.array(modeSchema).min(1)),
+  densityDpi: positiveFact,
+  defaultDensityDpi: positiveFact,
+  xDpi: positiveFact,
+  yDpi: positiveFact,
+  hdrTypes: defineFact(z.array(z.int())),
+  maxLuminanceNits: positiveFact,
+  isWideColorGamut: booleanFact,
+  fontScale: positiveFact,
+  brightnessMode: integerFact,
+  screenTimeoutMs: positiveFact,
+});
+
+export type RawDisplayMode = z.infer<typeof modeSchema>;
+export type RawDisplay = z.infer<typeof displaySchema>;
