@@ -1,5 +1,7 @@
 import type { ScreenLoaders } from '../screenLoaders';
 
-export type HardwareStackParams = Record<never, never>;
+export type HardwareStackParams = { SensorDetail: { sensorIndex: number } };
 
-export const hardwareStackScreens: ScreenLoaders<HardwareStackParams> = {};
+export const hardwareStackScreens: ScreenLoaders<HardwareStackParams> = {
+  SensorDetail: () => import('../../components/screens/SensorDetail'),
+};
