@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { type Denied, isDenied } from '../domain/facts';
 
 export type RowValue =
@@ -20,6 +21,9 @@ function createValue<Value>(
   wrapValue: (value: Value) => RowValue,
 ): RowValue {
   if (result === null || result === undefined) return { kind: 'unavailable' };
+  if (typeof result === 'number' && !Number.isFinite(result)) {
+    return { kind: 'unavailable' };
+  }
   return isDenied(result) ? { kind: 'denied' } : wrapValue(result);
 }
 
@@ -72,7 +76,9 @@ export function createDateValue(
   result: ProbeResult<string | number>,
   kind: 'date' | 'dateTime' = 'date',
 ): RowValue {
-  return createValue(result, timestamp => ({ kind, timestamp }));
+  return createValue(result, timestamp =>
+    dayjs(timestamp).isValid() ? { kind, timestamp } : { kind: 'unavailable' },
+  );
 }
 
 /** `result` is in milliseconds. */

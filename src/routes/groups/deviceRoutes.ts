@@ -8,5 +8,6 @@ export const deviceStackScreens: ScreenLoaders<DeviceStackParams> = {
 };
 
 export const deviceTabScreens: TabLoaders = {
+  Dashboard: () => import('../../components/screens/Dashboard'),
   Device: () => import('../../components/screens/CategoryList'),
 };

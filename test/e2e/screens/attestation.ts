@@ -1,0 +1,33 @@
+import type { AttestationState } from '../../../dev/phones/attestation/attestationState';
+import {
+  askHardware,
+  openAttestation,
+} from '../attestation/attestationActions';
+import type { ScreenEntry } from '../support/screenCatalog';
+
+function createResultEntry(
+  name: string,
+  state: Partial<AttestationState>,
+): ScreenEntry {
+  return {
+    name,
+    async navigate(preview) {
+      await preview.page.evaluate(
+        changes => window.sondaPreview.phone.attestation.setState(changes),
+        state,
+      );
+      await openAttestation(preview);
+      await askHardware(preview);
+    },
+  };
+}
+
+export const SCREENS: ScreenEntry[] = [
+  { name: 'attestation-consent', navigate: openAttestation },
+  createResultEntry('attestation-verified', {}),
+  createResultEntry('attestation-contradiction', {
+    isBootloaderUnlocked: true,
+  }),
+  createResultEntry('attestation-software', { keystore: 'software' }),
+  { ...createResultEntry('attestation-silent', {}), phone: 'silent' },
+];
