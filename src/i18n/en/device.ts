@@ -5,6 +5,7 @@ export const device = {
     tools: 'Tools',
   },
   tools: {
+    apkExplorer: 'Inspect an APK before you install it',
     noScan: 'Find the devices on your Wi-Fi',
     lastScan: 'Last saved scan: {{date}}',
   },

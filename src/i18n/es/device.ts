@@ -8,6 +8,7 @@ export const device: Translation<typeof english> = {
     tools: 'Herramientas',
   },
   tools: {
+    apkExplorer: 'Inspecciona un APK antes de instalarlo',
     noScan: 'Encuentra los dispositivos de tu Wi-Fi',
     lastScan: 'Último escaneo guardado: {{date}}',
   },

@@ -8,6 +8,7 @@ export const device: Translation<typeof english> = {
     tools: 'Ferramentas',
   },
   tools: {
+    apkExplorer: 'Inspecione um APK antes de instalar',
     noScan: 'Encontre os dispositivos no seu Wi-Fi',
     lastScan: 'Última varredura salva: {{date}}',
   },

@@ -64,5 +64,12 @@ export function useToolEntries(): ListEntry[] {
       summary: securitySummary,
       onPress: () => navigation.navigate('Tabs', { screen: 'Security' }),
     },
+    {
+      id: 'apkExplorer',
+      icon: 'folder-open',
+      title: t('apk:explorer.title'),
+      summary: t('device:tools.apkExplorer'),
+      onPress: () => navigation.navigate('ApkExplorer'),
+    },
   ];
 }
