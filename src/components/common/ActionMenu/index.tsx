@@ -32,20 +32,22 @@ export function ActionMenu({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const anchorProps = { icon, label, onPress: () => setIsOpen(true) };
+  const anchor = showsLabel ? (
+    <CapsuleButton variant="outlined" {...anchorProps} />
+  ) : (
+    <GlyphButton {...anchorProps} />
+  );
+  // A hidden Paper menu runs its closing animation on mount, which dismisses it
+  // if it is opened meanwhile.
+  if (!isOpen) return anchor;
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
       overlayAccessibilityLabel={t('closeMenu')}
       contentStyle={styles.menu}
-      anchor={
-        showsLabel ? (
-          <CapsuleButton variant="outlined" {...anchorProps} />
-        ) : (
-          <GlyphButton {...anchorProps} />
-        )
-      }
+      anchor={anchor}
     >
       {actions.map(action => (
         <Menu.Item

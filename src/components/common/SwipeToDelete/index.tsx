@@ -1,8 +1,10 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radii, sizes, spacing, useTheme } from '../../../theme';
 import { Icon } from '../Icon';
+import { IsSwipingContext } from '../Touchable';
 
 const ACTION_WIDTH = 112;
 const DELETE_THRESHOLD = 88;
@@ -21,10 +23,13 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactElement {
   const { tones } = useTheme();
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [itemId]);
   return (
     <Swipeable
       key={itemId}
       rightThreshold={DELETE_THRESHOLD}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => onDelete()}
       renderRightActions={() => (
         <View style={[styles.action, { backgroundColor: tones.fail.tint }]}>
@@ -32,7 +37,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      {children}
+      <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
     </Swipeable>
   );
 }

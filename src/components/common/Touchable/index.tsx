@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,6 +8,9 @@ import {
 } from 'react-native';
 import { opacities, sizes } from '../../../theme';
 
+/** `true` inside a row that is being swiped, whose release is not a press. */
+export const IsSwipingContext = createContext(false);
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -15,8 +18,10 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** A `Pressable` with the minimum touch target and pressed feedback. */
 export function Touchable({
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const isSwiping = useContext(IsSwipingContext);
   return (
     <Pressable
       role="button"
@@ -26,6 +31,7 @@ export function Touchable({
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
+      onPress={isSwiping ? undefined : onPress}
       {...pressableProps}
     />
   );
