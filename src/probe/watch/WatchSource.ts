@@ -1,1 +1,10 @@
-export type WatchSource = object;
+import type { FactJson } from '../sourceTypes';
+
+export interface WatchSource {
+  /** Reports `EnabledServices`. */
+  readEnabledServices(): FactJson;
+  /** Reports `ProtectionSettings`. */
+  readProtectionSettings(): FactJson;
+  /** Reports `IndicatorAsset`, which is absent in a build without the list. */
+  readIndicatorAsset(): FactJson;
+}

@@ -1,0 +1,70 @@
+import type { EnabledServices } from '../../probe/schemas/watch/enabledServices';
+import type { AppList } from '../apps/appList';
+import type { InstalledApp } from '../apps/installedApp';
+import { type Fact, getValueOrNull } from '../facts';
+import { type AppGrants, resolveAppGrants } from './appGrants';
+import { compareFlaggedApps, flagApp, type FlaggedApp } from './flaggedApp';
+import type { IndicatorIndex } from './indicators/matchIndicators';
+import {
+  listSignerSha1s,
+  matchInstalledApp,
+} from './indicators/matchInstalledApp';
+import { indexServiceGrants } from './serviceGrants';
+
+export const PLATFORM_PACKAGE = 'android';
+
+/** The facts about the phone that decide which grants an app holds. */
+export interface GrantFacts {
+  services: Fact<EnabledServices>;
+  sdk: Fact<number>;
+}
+
+export interface SurveyFacts extends GrantFacts {
+  appList: AppList;
+}
+
+export interface SurveyedApp extends AppGrants {
+  app: InstalledApp;
+  flag: FlaggedApp | null;
+}
+
+export interface AppSurvey extends SurveyFacts {
+  surveyedApps: SurveyedApp[];
+  /** The most severe first. */
+  flaggedApps: FlaggedApp[];
+}
+
+/** `apps` must include `PLATFORM_PACKAGE` for its signers to be exempt. */
+export function surveyApps(
+  apps: readonly InstalledApp[],
+  { services, sdk }: GrantFacts,
+  indicatorIndex: IndicatorIndex,
+): SurveyedApp[] {
+  const serviceGrants = indexServiceGrants(services);
+  const deviceSdk = getValueOrNull(sdk);
+  const platformSha1s = listSignerSha1s(
+    apps.find(app => app.packageName === PLATFORM_PACKAGE),
+  );
+  return apps.map(app => {
+    const { grants, unreadGrants } = resolveAppGrants(
+      app,
+      serviceGrants,
+      deviceSdk,
+    );
+    const match = matchInstalledApp(indicatorIndex, app, platformSha1s);
+    return { app, grants, unreadGrants, flag: flagApp(app, grants, match) };
+  });
+}
+
+export function createAppSurvey(
+  { appList, services, sdk }: SurveyFacts,
+  indicatorIndex: IndicatorIndex,
+): AppSurvey {
+  const apps = getValueOrNull(appList.apps) ?? [];
+  const surveyedApps = surveyApps(apps, { services, sdk }, indicatorIndex);
+  const flaggedApps = surveyedApps
+    .map(({ flag }) => flag)
+    .filter(flag => flag !== null)
+    .sort(compareFlaggedApps);
+  return { appList, services, sdk, surveyedApps, flaggedApps };
+}

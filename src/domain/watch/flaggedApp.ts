@@ -1,0 +1,55 @@
+import type { InstalledApp } from '../apps/installedApp';
+import { assessApp, type FlagReason, type Severity } from './assessApp';
+import {
+  getMatchSeverity,
+  type IndicatorMatch,
+} from './indicators/matchIndicators';
+import { isRealSystemApp } from './isRealSystemApp';
+import { type Grant, GRANTS } from './powers';
+
+/** An app worth a look, as a report stores it. */
+export interface FlaggedApp {
+  packageName: string;
+  label: string;
+  /** ISO 8601. */
+  installedAt: string | null;
+  severity: Severity;
+  reasons: FlagReason[];
+  grants: Grant[];
+  match: IndicatorMatch | null;
+}
+
+export function flagApp(
+  app: InstalledApp,
+  grants: readonly Grant[],
+  match: IndicatorMatch | null,
+): FlaggedApp | null {
+  if (grants.length === 0 && match === null) return null;
+  const assessment = isRealSystemApp(app) ? null : assessApp(app, grants);
+  const matchSeverity = match && getMatchSeverity(match);
+  const severity =
+    matchSeverity === 'fail' ? 'fail' : (assessment?.severity ?? matchSeverity);
+  if (severity === null) return null;
+  return {
+    packageName: app.packageName,
+    label: app.label,
+    installedAt: app.installedAt,
+    severity,
+    reasons: assessment?.reasons ?? [],
+    grants: GRANTS.filter(grant => grants.includes(grant)),
+    match,
+  };
+}
+
+/** Orders by severity, then by list match, then by the number of signs. */
+export function compareFlaggedApps(
+  left: FlaggedApp,
+  right: FlaggedApp,
+): number {
+  return (
+    Number(right.severity === 'fail') - Number(left.severity === 'fail') ||
+    Number(right.match !== null) - Number(left.match !== null) ||
+    right.reasons.length - left.reasons.length ||
+    right.grants.length - left.grants.length
+  );
+}

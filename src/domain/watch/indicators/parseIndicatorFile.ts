@@ -1,0 +1,85 @@
+import {
+  type Document,
+  isSeq,
+  LineCounter,
+  type ParsedNode,
+  parseDocument,
+} from 'yaml';
+import { decodeTextFile } from '../../text/decodeTextFile';
+import {
+  countIndicators,
+  type IndicatorFileError,
+  type IndicatorParseResult,
+  MAX_INDICATOR_FILE_BYTES,
+  type ParsedIndicators,
+} from './indicatorList';
+import { parseIndicatorEntry } from './parseIndicatorEntry';
+
+const PREAMBLE_LINE = /^(#|%|---|$)/;
+
+/** Recognizes the usual wrong files without the cost of parsing them. */
+function findWrongFileCause(text: string): IndicatorFileError['cause'] | null {
+  if (text.includes('\0')) return 'notText';
+  const firstLine = text
+    .split('\n')
+    .find(line => !PREAMBLE_LINE.test(line.trim()))
+    ?.trim();
+  if (firstLine === undefined) return 'empty';
+  if (/^<(!doctype html|html)/i.test(firstLine)) return 'webPage';
+  return /^[-[]/.test(firstLine) ? null : 'notList';
+}
+
+function convertNode(node: ParsedNode, yamlDocument: Document): unknown {
+  try {
+    return node.toJS(yamlDocument);
+  } catch {
+    // toJS throws on an unresolved alias and on excessive alias expansion.
+    return null;
+  }
+}
+
+function parseEntries(text: string): IndicatorParseResult {
+  const lineCounter = new LineCounter();
+  const yamlDocument = parseDocument(text, {
+    // The core schema would read a fingerprint such as 1234E567… as a number.
+    schema: 'failsafe',
+    customTags: ['null'],
+    lineCounter,
+    prettyErrors: false,
+    logLevel: 'error',
+  });
+  const createError = (cause: IndicatorFileError['cause'], offset: number) => ({
+    error: { cause, lineNumber: lineCounter.linePos(offset).line },
+  });
+
+  const [syntaxError] = yamlDocument.errors;
+  if (syntaxError) return createError('invalidYaml', syntaxError.pos[0]);
+  if (!isSeq(yamlDocument.contents)) return { error: { cause: 'notList' } };
+
+  const indicators: ParsedIndicators = { entries: [], skippedValueCount: 0 };
+  for (const node of yamlDocument.contents.items) {
+    const parsedEntry = parseIndicatorEntry(convertNode(node, yamlDocument));
+    if (parsedEntry === null) return createError('invalidEntry', node.range[0]);
+    indicators.entries.push(parsedEntry.entry);
+    indicators.skippedValueCount += parsedEntry.skippedValueCount;
+  }
+  return indicators;
+}
+
+/** Parses a file in the format of Echap's `ioc.yaml`. Never throws. */
+export function parseIndicatorFile(bytes: Uint8Array): IndicatorParseResult {
+  if (bytes.length > MAX_INDICATOR_FILE_BYTES) {
+    return { error: { cause: 'tooLarge' } };
+  }
+  // YAML defines a lone CR as a line break, but the parser does not accept it.
+  const text = decodeTextFile(bytes).replace(/\r\n?/g, '\n');
+  const cause = findWrongFileCause(text);
+  if (cause !== null) return { error: { cause } };
+
+  const result = parseEntries(text);
+  if ('error' in result) return result;
+  const { packageCount, certificateCount } = countIndicators(result.entries);
+  return packageCount + certificateCount === 0
+    ? { error: { cause: 'noIndicators' } }
+    : result;
+}

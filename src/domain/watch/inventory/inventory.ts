@@ -1,0 +1,80 @@
+import type { CertificateDigests } from '../../apps/installedApp';
+import { getValueOrNull, isKnown } from '../../facts';
+import type { AppSurvey, SurveyedApp } from '../appSurvey';
+import { type Grant, GRANT_DEFINITIONS, type Power, POWERS } from '../powers';
+
+// 80 bits of a certificate's SHA-256: too many to match with a forged one.
+const SIGNER_ID_LENGTH = 20;
+
+export interface InventoryApp {
+  packageName: string;
+  label: string;
+  /** Bit N is set if the app holds `POWERS[N]`. */
+  powerMask: number;
+  unreadPowerMask: number;
+  /** Empty if the signers were not read. */
+  signerIds: string[];
+  pastSignerIds: string[];
+}
+
+export interface Inventory {
+  /** The time of its audit, in ISO 8601. */
+  createdAt: string;
+  /** Whether `apps` is known to hold every installed app. */
+  isFull: boolean;
+  apps: InventoryApp[];
+}
+
+function encodePowerMask(grants: readonly Grant[]): number {
+  return grants.reduce(
+    (mask, grant) =>
+      mask | (1 << POWERS.indexOf(GRANT_DEFINITIONS[grant].power)),
+    0,
+  );
+}
+
+export function decodePowerMask(mask: number): Power[] {
+  return POWERS.filter((_power, bitIndex) => (mask & (1 << bitIndex)) !== 0);
+}
+
+function getSignerId({ sha256 }: CertificateDigests): string {
+  return sha256.slice(0, SIGNER_ID_LENGTH);
+}
+
+function createInventoryApp({
+  app,
+  grants,
+  unreadGrants,
+}: SurveyedApp): InventoryApp {
+  const signing = getValueOrNull(app.signing);
+  return {
+    packageName: app.packageName,
+    label: app.label,
+    powerMask: encodePowerMask(grants),
+    unreadPowerMask: encodePowerMask(unreadGrants),
+    signerIds: signing?.signers.map(getSignerId) ?? [],
+    pastSignerIds: signing?.pastSigners.map(getSignerId) ?? [],
+  };
+}
+
+/** Returns `null` if the app list was not read. */
+export function createInventory(
+  { appList, surveyedApps }: AppSurvey,
+  createdAt: string,
+): Inventory | null {
+  if (!isKnown(appList.apps)) return null;
+  return {
+    createdAt,
+    isFull: appList.isFull,
+    apps: surveyedApps.map(createInventoryApp),
+  };
+}
+
+/** Selects what the next audit is compared with. A short list keeps `baseline`. */
+export function selectBaseline(
+  baseline: Inventory | null,
+  latest: Inventory | null,
+): Inventory | null {
+  if (latest === null) return baseline;
+  return baseline?.isFull && !latest.isFull ? baseline : latest;
+}
