@@ -16,7 +16,7 @@ const bleScanResultSchema = z.object({
   /** 127 means that the controller measured no signal strength. */
   rssiDbm: z.int(),
   /** `ScanRecord.bytes`: the advertisement followed by the scan response. */
-  recordBase64: z.string().nullable(),
+  recordBase64: z.base64().nullable().catch(null),
 });
 
 export const bleScanResultsSchema = z.array(bleScanResultSchema);

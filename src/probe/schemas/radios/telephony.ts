@@ -26,7 +26,7 @@ const subscriptionSchema = z.object({
   overrideNetworkType: integerFact,
   isRoaming: booleanFact,
   isDataEnabled: booleanFact,
-  signalLevel: defineFact(z.int().min(0).max(4)),
+  signalLevel: defineFact(z.literal([0, 1, 2, 3, 4])),
   cellSignalsDbm: defineFact(z.array(z.int())),
 });
 
