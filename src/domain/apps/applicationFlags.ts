@@ -21,8 +21,3 @@ export function hasFlag(
 ): boolean | null {
   return flags === null ? null : (flags & APPLICATION_FLAGS[flag]) !== 0;
 }
-
-export function listFlags(flags: number): ApplicationFlag[] {
-  const flagNames = Object.keys(APPLICATION_FLAGS) as ApplicationFlag[];
-  return flagNames.filter(flag => hasFlag(flags, flag));
-}

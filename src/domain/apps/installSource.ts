@@ -74,3 +74,14 @@ export function classifyInstallSource(
 export function isSideloaded({ kind }: InstallSource): boolean {
   return kind === 'file' || kind === 'adb';
 }
+
+/** Returns the store that the record names although no store installed the app. */
+export function findClaimedStore({
+  kind,
+  installer,
+  initiator,
+}: InstallSource): string | null {
+  if (kind === 'store' || installer === null || installer === initiator)
+    return null;
+  return STORE_NAMES.get(installer) ?? null;
+}

@@ -66,6 +66,7 @@ export const apps = {
         'Android does not find {{packageName}} in this profile. It was removed, or it belongs to another profile.',
       action: 'Go back',
     },
+    versionBadge: 'Version {{version}}',
   },
   kind: {
     user: 'User app',
@@ -135,8 +136,10 @@ export const apps = {
   note: {
     apkSize:
       'Only the installation files (APK). Counting data and cache needs usage access.',
-    claimedInstaller:
-      'Its record names {{packageName}} as installer, but that is not what installed it.',
+    claimedStore:
+      'It is recorded as coming from {{storeName}}, but that store did not install it.',
+    legacyGrants:
+      'This app was built before Android 6, so its permissions read as granted even if you switched them off.',
   },
   flag: {
     admin: 'Device admin',

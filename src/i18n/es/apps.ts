@@ -70,6 +70,7 @@ export const apps: Translation<typeof english> = {
         'Android no encuentra {{packageName}} en este perfil. Se eliminó o pertenece a otro perfil.',
       action: 'Volver',
     },
+    versionBadge: 'Versión {{version}}',
   },
   kind: {
     user: 'App de usuario',
@@ -139,8 +140,10 @@ export const apps: Translation<typeof english> = {
   note: {
     apkSize:
       'Solo los archivos de instalación (APK). Para contar datos y caché hace falta acceso de uso.',
-    claimedInstaller:
-      'Su registro indica {{packageName}} como instalador, pero no fue quien la instaló.',
+    claimedStore:
+      'Figura como procedente de {{storeName}}, pero esa tienda no la instaló.',
+    legacyGrants:
+      'Esta app es anterior a Android 6, así que sus permisos figuran como concedidos aunque los hayas desactivado.',
   },
   flag: {
     admin: 'Administrador del dispositivo',

@@ -70,6 +70,7 @@ export const apps: Translation<typeof english> = {
         'O Android não encontra {{packageName}} neste perfil. Ele foi removido ou pertence a outro perfil.',
       action: 'Voltar à tela anterior',
     },
+    versionBadge: 'Versão {{version}}',
   },
   kind: {
     user: 'App do usuário',
@@ -139,8 +140,10 @@ export const apps: Translation<typeof english> = {
   note: {
     apkSize:
       'Só os arquivos de instalação (APK). Contar dados e cache exige acesso ao uso.',
-    claimedInstaller:
-      'O registro indica {{packageName}} como instalador, mas não foi ele que fez a instalação.',
+    claimedStore:
+      'Consta como vindo de {{storeName}}, mas essa loja não fez a instalação.',
+    legacyGrants:
+      'Este app é anterior ao Android 6, então as permissões constam como concedidas mesmo que você as tenha desativado.',
   },
   flag: {
     admin: 'Administrador do aparelho',

@@ -9,6 +9,9 @@ import { usageAccessSchema } from '../schemas/apps/packageList';
 import { type AppLookup, lookUpApp } from './appLookup';
 import type { AppListSnapshot } from './packageReader';
 
+// A fast scroll queues many icons ahead of the visible ones.
+const ICON_TIMEOUT_MS = 20_000;
+
 export interface AppsProbe {
   /** A fresh read of every app, without sizes. */
   listApps(): Promise<AppList>;
@@ -39,6 +42,7 @@ export function createAppsProbe({
         method: 'readPackageIcon',
         args: [packageName],
         schema: iconUriSchema,
+        timeoutMs: ICON_TIMEOUT_MS,
       });
       return getValueOrNull(iconUri);
     },

@@ -1,7 +1,11 @@
 import type { ScreenLoaders, TabLoaders } from '../screenLoaders';
 
-export type AppsStackParams = Record<never, never>;
+export type AppsStackParams = { AppDetail: { packageName: string } };
 
-export const appsStackScreens: ScreenLoaders<AppsStackParams> = {};
+export const appsStackScreens: ScreenLoaders<AppsStackParams> = {
+  AppDetail: () => import('../../components/screens/AppDetail'),
+};
 
-export const appsTabScreens: TabLoaders = {};
+export const appsTabScreens: TabLoaders = {
+  Apps: () => import('../../components/screens/Apps'),
+};
