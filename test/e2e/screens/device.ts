@@ -3,7 +3,9 @@ import type { ScreenEntry } from '../support/screenCatalog';
 
 async function searchCategories(preview: Preview, query: string) {
   await preview.openTab('Device');
-  await preview.app.getByRole('searchbox').fill(query);
+  await preview.app
+    .getByPlaceholder(preview.translate('device:search.placeholder'))
+    .fill(query);
   await preview.app
     .getByTestId('category-security')
     .waitFor({ state: 'detached' });

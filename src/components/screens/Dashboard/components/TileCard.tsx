@@ -13,6 +13,8 @@ import { Figure } from './Figure';
 
 // Two tiles share a row only where the longest label fits on one line.
 const MIN_TWO_COLUMN_WIDTH = 340;
+// Below this width, only some figures would fit beside their gauge.
+const MIN_INLINE_GAUGE_WIDTH = 384;
 const SKELETON_HEIGHTS = [48];
 
 interface TileCardProps {
@@ -25,6 +27,7 @@ export function TileCard({ tile, onPress }: TileCardProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const content = useTileContent(tile);
   const isHalfWidth = !tile.isWide && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const isStacked = isHalfWidth && width / fontScale < MIN_INLINE_GAUGE_WIDTH;
   const percentText = formatter.formatPercent(content?.usedPercent ?? 0);
 
   return (
@@ -37,7 +40,7 @@ export function TileCard({ tile, onPress }: TileCardProps): ReactElement {
       {content === undefined ? (
         <LoadingBlocks heights={SKELETON_HEIGHTS} />
       ) : (
-        <WrapRow>
+        <WrapRow style={isStacked && styles.stack}>
           {content.usedPercent !== undefined && (
             <RingGauge
               fraction={content.usedPercent / 100}
@@ -66,6 +69,11 @@ export function TileCard({ tile, onPress }: TileCardProps): ReactElement {
 const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   fullWidth: { width: '100%' },
+  stack: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-start',
+  },
   text: { maxWidth: '100%' },
   wideText: {
     width: '100%',
