@@ -29,4 +29,5 @@ export const device = {
     omitted_one: '({{count}} identifying row left out)',
     omitted_other: '({{count}} identifying rows left out)',
   },
+  heroUnavailable: 'Android did not give this to Sonda.',
 } as const;

@@ -33,4 +33,5 @@ export const device: Translation<typeof english> = {
     omitted_one: '({{count}} fila con datos identificativos omitida)',
     omitted_other: '({{count}} filas con datos identificativos omitidas)',
   },
+  heroUnavailable: 'Android no le dio este dato a Sonda.',
 };

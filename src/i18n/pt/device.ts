@@ -33,4 +33,5 @@ export const device: Translation<typeof english> = {
     omitted_one: '({{count}} linha com dados de identificação omitida)',
     omitted_other: '({{count}} linhas com dados de identificação omitidas)',
   },
+  heroUnavailable: 'O Android não forneceu este dado ao Sonda.',
 };

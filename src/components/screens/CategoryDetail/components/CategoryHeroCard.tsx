@@ -13,6 +13,8 @@ export const CategoryHeroCard = memo(function CategoryHeroCard({
 }): ReactElement {
   const { t, formatter } = useLocalization();
   const percentText = formatter.formatPercent((fraction ?? 0) * 100);
+  const defaultCaption =
+    headline === null ? t('device:heroUnavailable') : undefined;
   return (
     <HeroCard
       tone={headline === null ? 'unknown' : 'accent'}
@@ -21,7 +23,9 @@ export const CategoryHeroCard = memo(function CategoryHeroCard({
       <HeroSummary
         label={label}
         headline={sanitizeRowText(headline ?? t('notAvailable'))}
-        caption={caption === undefined ? undefined : sanitizeRowText(caption)}
+        caption={
+          caption === undefined ? defaultCaption : sanitizeRowText(caption)
+        }
         badges={badges?.map(sanitizeRowText)}
         leading={
           fraction === undefined ? undefined : (
