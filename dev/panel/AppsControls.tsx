@@ -61,9 +61,11 @@ function SelectedAppControls({
         label="Launcher icon"
         value={app.launcherActivity === 'enabled'}
         onChange={isShown =>
-          updateApp(phone, packageName, {
-            launcherActivity: isShown ? 'enabled' : 'disabled',
-          })
+          changeAndroidSetting(phone, () =>
+            updateApp(phone, packageName, {
+              launcherActivity: isShown ? 'enabled' : 'disabled',
+            }),
+          )
         }
       />
       <button

@@ -46,12 +46,7 @@ function listVisibleApps(phone: SimulatedPhone): SimulatedApp[] {
 /** Changes exactly when Android would broadcast; a grant sends no broadcast. */
 function createInstallKey(apps: SimulatedApp[]): string {
   return apps
-    .map(app => [
-      app.packageName,
-      app.lastUpdateTime,
-      app.enabled,
-      app.launcherActivity,
-    ])
+    .map(app => [app.packageName, app.lastUpdateTime, app.enabled])
     .join();
 }
 
