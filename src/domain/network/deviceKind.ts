@@ -1,3 +1,4 @@
+import { getShortHostname } from './hostIdentity';
 import type { DeviceKind, NetworkHost } from './networkHost';
 
 type KindRule = [kind: DeviceKind, pattern: RegExp];
@@ -56,7 +57,7 @@ export function inferDeviceKind(host: Omit<NetworkHost, 'kind'>): DeviceKind {
   return (
     matchRules(TERM_RULES, [host.model]) ??
     matchRules(SERVICE_RULES, host.services) ??
-    matchRules(TERM_RULES, [host.name, host.hostname]) ??
+    matchRules(TERM_RULES, [host.name, getShortHostname(host)]) ??
     'unknown'
   );
 }
