@@ -66,7 +66,9 @@ describe.each(PHONE_PROFILES.filter(profile => profile !== 'silent'))(
         .flatMap(category => category.sections)
         .flatMap(section => section.rows)
         .filter(row => row.isSensitive)
-        .flatMap(listRowTexts);
+        .flatMap(listRowTexts)
+        // The country code GB is also a unit.
+        .filter(text => text !== 'GB');
       const report = createReport(false);
       expect(sensitiveTexts).not.toEqual([]);
       expect(sensitiveTexts.filter(text => report.includes(text))).toEqual([]);
