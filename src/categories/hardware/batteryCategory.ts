@@ -7,13 +7,12 @@ import type {
 } from '../CategoryDefinition';
 import { type CategoryRow, createRow } from '../rows';
 import {
-  createBooleanValue,
   createDurationValue,
   createNumberValue,
   createPercentValue,
   createTextValue,
 } from '../values';
-import { joinKnownParts } from './formatters';
+import { createSwitchValue, joinKnownParts } from './formatters';
 
 function createChargeSection(
   battery: BatteryDetails,
@@ -46,7 +45,7 @@ function createChargeSection(
       ),
       createRow(
         t('hardware:battery.saver'),
-        createBooleanValue(battery.isPowerSaveMode),
+        createSwitchValue(battery.isPowerSaveMode, t),
       ),
     ],
   };

@@ -1,7 +1,7 @@
 import type { ByteUsage } from '../../domain/hardware/byteUsage';
 import type { CategoryHero, Localization } from '../CategoryDefinition';
 import { type CategoryRow, createRow } from '../rows';
-import { createTextValue } from '../values';
+import { createTextValue, type RowValue } from '../values';
 
 type UnitBase = 1000 | 1024;
 
@@ -19,6 +19,14 @@ export function joinProductName(
   if (name.toLowerCase().includes(manufacturer.toLowerCase())) return name;
   // Several manufacturers report their name in lower case.
   return `${manufacturer.charAt(0).toUpperCase()}${manufacturer.slice(1)} ${name}`;
+}
+
+export function createSwitchValue(
+  isOn: boolean | null,
+  t: Localization['t'],
+): RowValue {
+  if (isOn === null) return createTextValue(null);
+  return createTextValue(t(isOn ? 'hardware:on' : 'hardware:off'));
 }
 
 export function formatUsage(

@@ -1,4 +1,4 @@
-import type { Sensor } from '../../domain/hardware/sensors/sensor';
+import { isDetector, type Sensor } from '../../domain/hardware/sensors/sensor';
 import type { Localization } from '../CategoryDefinition';
 import { type CategoryValueRow, createRow } from '../rows';
 import {
@@ -34,6 +34,12 @@ export function createSensorFigureRows(
   sensor: Sensor,
   { t }: Localization,
 ): CategoryValueRow[] {
+  const powerRow = createRow(
+    t('hardware:sensors.power'),
+    createFigureValue(sensor.powerMa, 'mA'),
+  );
+  // A detector measures nothing, and reports its range and resolution as 1.
+  if (isDetector(sensor)) return [powerRow];
   return [
     createRow(
       t('hardware:sensors.range'),
@@ -43,10 +49,7 @@ export function createSensorFigureRows(
       t('hardware:resolution'),
       createFigureValue(sensor.resolution, sensor.unit),
     ),
-    createRow(
-      t('hardware:sensors.power'),
-      createFigureValue(sensor.powerMa, 'mA'),
-    ),
+    powerRow,
   ];
 }
 

@@ -11,6 +11,8 @@ import { createTextValue } from '../values';
 import { joinKnownParts } from './formatters';
 import { createSensorFigureRows, formatSensorTitle } from './sensorRows';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function listBadges(sensor: Sensor, { t }: Localization): RowBadge[] {
   const badges: RowBadge[] = [];
   if (sensor.missingPermission !== null) {
@@ -33,7 +35,8 @@ function createSensorRow(
   const name = sensor.name === label ? null : sensor.name;
   const figures = createSensorFigureRows(sensor, localization)
     .filter(row => row.value.kind !== 'unavailable')
-    .map(row => `${row.label} ${formatValue(row.value, localization)}`);
+    .map(row => `${row.label} ${formatValue(row.value, localization)}`)
+    .map(figure => figure.replace(/ /g, NO_BREAK_SPACE));
   return {
     kind: 'item',
     label,

@@ -66,7 +66,7 @@ function calculateValueRange(series: readonly AxisSeries[]): Range | null {
     ({ axis }) => axis === 'events' || axis === 'steps',
   );
   const step = Math.max(
-    10 ** Math.floor(Math.log10(maximum - minimum)) / 5,
+    10 ** Math.floor(Math.log10((maximum - minimum) / 2)),
     isCount ? MIN_COUNT_STEP : MIN_AXIS_STEP,
   );
   return [
