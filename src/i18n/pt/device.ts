@@ -28,7 +28,7 @@ export const device: Translation<typeof english> = {
       'Nome da rede Wi-Fi, endereços, operadora e dispositivos Bluetooth',
   },
   report: {
-    title: 'Relatório do dispositivo',
+    title: 'Relatório do aparelho',
     heading: 'Lido pelo Sonda em {{date}}',
     omitted_one: '({{count}} linha com dados de identificação omitida)',
     omitted_other: '({{count}} linhas com dados de identificação omitidas)',
