@@ -1,0 +1,3 @@
+import './textDecoder';
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
