@@ -1,11 +1,14 @@
 import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatter } from './useFormatter';
 import { useIsScreenActive } from './useIsScreenActive';
 
 const REFRESH_INTERVAL_MS = 30_000;
+const MINUTE_MS = 60_000;
 
 /** Formats `createdAt` as "2 minutes ago", and keeps it current on an active screen. */
 export function useAuditAge(createdAt: string): string {
+  const { t } = useTranslation('audit');
   const { formatRelativeTime } = useFormatter();
   const isScreenActive = useIsScreenActive();
   const [, requestRender] = useReducer(
@@ -19,5 +22,6 @@ export function useAuditAge(createdAt: string): string {
     return () => clearInterval(timer);
   }, [isScreenActive]);
 
-  return formatRelativeTime(createdAt);
+  const ageMs = Math.abs(Date.now() - Date.parse(createdAt));
+  return ageMs < MINUTE_MS ? t('justNow') : formatRelativeTime(createdAt);
 }

@@ -8,6 +8,7 @@ export const audit = {
   scoreLabel: 'Security score',
   spokenScore: 'Score: {{score}} out of 100',
   coverage: '{{readCount}} of 9 checks read',
+  justNow: 'just now',
   moreToReview: '{{warnCount}} more to review',
   headline: {
     fail_one: '{{count}} serious finding',
@@ -69,7 +70,7 @@ export const audit = {
       title: 'Hidden apps',
       question: 'Is an app installed without an icon?',
       explanation:
-        'An app with no icon, or one that poses as part of the system, is easy to overlook. Keyboards and add-ons often have no icon, and neither do some monitoring apps.',
+        'An app with no icon, or one that poses as part of the system, is easy to overlook, so Sonda lists every one. Keyboards and add-ons often have no icon.',
       findingAdvice:
         'Open each app that you do not recognise, and see where it came from and what it may do. Removing a monitoring app can alert whoever installed it and destroy evidence.',
       unknownAdvice: 'Look through the full app list in Android’s settings.',

@@ -2,7 +2,7 @@ import type { audit as english } from '../en/audit';
 import type { Translation } from '../Translation';
 
 export const audit: Translation<typeof english> = {
-  title: 'Auditoría de seguridad',
+  title: 'Auditoría',
   run: 'Auditar',
   saveReport: 'Guardar informe',
   runFailed: 'La auditoría no pudo terminar',
@@ -11,6 +11,7 @@ export const audit: Translation<typeof english> = {
   scoreLabel: 'Puntuación de seguridad',
   spokenScore: 'Puntuación: {{score}} de 100',
   coverage: '{{readCount}} de 9 pruebas leídas',
+  justNow: 'ahora',
   moreToReview: '{{warnCount}} más por revisar',
   headline: {
     fail_one: '{{count}} hallazgo grave',
@@ -72,7 +73,7 @@ export const audit: Translation<typeof english> = {
       title: 'Apps ocultas',
       question: '¿Hay alguna app instalada sin icono?',
       explanation:
-        'Una app sin icono, o que se hace pasar por parte del sistema, pasa inadvertida. Los teclados y complementos no suelen tener icono, y algunas apps de vigilancia tampoco.',
+        'Una app sin icono, o que se hace pasar por parte del sistema, pasa inadvertida, así que Sonda las muestra todas. Los teclados y complementos no suelen tener icono.',
       findingAdvice:
         'Abre cada app que no reconozcas y mira de dónde vino y qué puede hacer. Quitar una app de vigilancia puede alertar a quien la instaló y destruir pruebas.',
       unknownAdvice:

@@ -2,7 +2,7 @@ import type { audit as english } from '../en/audit';
 import type { Translation } from '../Translation';
 
 export const audit: Translation<typeof english> = {
-  title: 'Auditoria de segurança',
+  title: 'Auditoria',
   run: 'Auditar',
   saveReport: 'Salvar relatório',
   runFailed: 'A auditoria não pôde terminar',
@@ -11,6 +11,7 @@ export const audit: Translation<typeof english> = {
   scoreLabel: 'Nota de segurança',
   spokenScore: 'Nota: {{score}} de 100',
   coverage: '{{readCount}} de 9 verificações lidas',
+  justNow: 'agora',
   moreToReview: 'Mais {{warnCount}} para revisar',
   headline: {
     fail_one: '{{count}} problema grave',
@@ -72,7 +73,7 @@ export const audit: Translation<typeof english> = {
       title: 'Apps ocultos',
       question: 'Há algum app instalado sem ícone?',
       explanation:
-        'Um app sem ícone, ou que se passa por parte do sistema, passa despercebido. Teclados e complementos muitas vezes não têm ícone, e alguns apps espiões também não.',
+        'Um app sem ícone, ou que se passa por parte do sistema, passa despercebido, por isso o Sonda lista todos. Teclados e complementos muitas vezes não têm ícone.',
       findingAdvice:
         'Abra cada app que você não reconhece e veja de onde veio e o que pode fazer. Remover um app espião pode alertar quem o instalou e destruir provas.',
       unknownAdvice:

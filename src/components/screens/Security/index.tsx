@@ -1,0 +1,71 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sanitizeText } from '../../../domain/text/sanitizeText';
+import { useStackNavigation } from '../../../routes/navigationHooks';
+import { useAuditStore } from '../../../store/auditStore';
+import { CapsuleButton } from '../../common/CapsuleButton';
+import { CheckList } from '../../common/CheckList';
+import { LoadingBlocks } from '../../common/LoadingBlocks';
+import { Notice } from '../../common/Notice';
+import { ScoreCard } from '../../common/ScoreCard';
+import { ScreenLayout } from '../../common/ScreenLayout';
+import { AttestationLink } from './components/AttestationLink';
+import { AuditActions } from './components/AuditActions';
+import { CheckOverview } from './components/CheckOverview';
+
+const SKELETON_HEIGHTS = [144, 288];
+
+export default function SecurityScreen(): ReactElement {
+  const { t } = useTranslation(['audit', 'history', 'common']);
+  const navigation = useStackNavigation();
+  const {
+    summary,
+    details,
+    isRunning,
+    errorText,
+    hasWriteFailed,
+    loadDetails,
+    runAudit,
+  } = useAuditStore(state => state);
+  useLayoutEffect(loadDetails, [loadDetails]);
+  const audit = summary && details && { summary, details };
+
+  return (
+    <ScreenLayout
+      title={t('title')}
+      actions={
+        <CapsuleButton
+          variant="outlined"
+          icon="clock-rotate-left"
+          label={t('history:title')}
+          onPress={() => navigation.navigate('History')}
+        />
+      }
+    >
+      <ScoreCard summary={summary} testID="audit-score" />
+      <AuditActions audit={audit} isRunning={isRunning} onRun={runAudit} />
+      {errorText !== null && (
+        <Notice
+          icon="circle-xmark"
+          tone="fail"
+          title={t('runFailed')}
+          message={sanitizeText(errorText)}
+          action={{ label: t('common:retry'), onPress: runAudit }}
+        />
+      )}
+      {hasWriteFailed && (
+        <Notice
+          icon="triangle-exclamation"
+          tone="warn"
+          message={t('writeFailed')}
+        />
+      )}
+      {isRunning && <LoadingBlocks heights={SKELETON_HEIGHTS} />}
+      {!isRunning && audit === null && <CheckOverview />}
+      {!isRunning && audit !== null && (
+        <CheckList checks={audit.details.checks} />
+      )}
+      <AttestationLink />
+    </ScreenLayout>
+  );
+}
