@@ -17,7 +17,8 @@ export function useApkSummary({
     queryKey: ['apkSummary', uri, sizeBytes],
     queryFn: ({ signal }) => probe.summarizeApk(uri, signal),
     enabled: useIsScreenActive(),
-    staleTime: Infinity,
+    staleTime: ({ state }) =>
+      state.data?.status === 'unreadable' ? 0 : Infinity,
     gcTime: SUMMARY_GC_TIME_MS,
   }).data;
 }

@@ -11,7 +11,7 @@ export const LIMITS = {
   zipEntryCount: { maximum: 500_000, reason: 'countLimit' },
   zipDirectorySize: { maximum: 64 * MIB, reason: 'sizeLimit' },
   manifestSize: { maximum: 8 * MIB, reason: 'sizeLimit' },
-  manifestElementCount: { maximum: 100_000, reason: 'countLimit' },
+  manifestElementCount: { maximum: 50_000, reason: 'countLimit' },
   manifestDepth: { maximum: 64, reason: 'nestingLimit' },
   deflatedResourceTableSize: { maximum: 128 * MIB, reason: 'sizeLimit' },
   resourceTableReadCount: { maximum: 50_000, reason: 'countLimit' },

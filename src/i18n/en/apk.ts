@@ -90,7 +90,7 @@ export const apk = {
       unknown:
         'Android did not say whether this app is installed, or which version.',
     },
-    refused: 'Android would refuse it',
+    refused: 'Unlikely to install',
     addedCount_one: '{{total}} permission added',
     addedCount_other: '{{total}} permissions added',
     removedCount_one: '{{total}} permission removed',
@@ -141,7 +141,7 @@ export const apk = {
     },
     needsNewerAndroid: {
       title: 'Needs a newer Android',
-      message: 'It needs API {{minSdk}}, and this phone has API {{deviceSdk}}.',
+      message: 'It needs {{minSdk}}, and this phone has {{deviceSdk}}.',
     },
     needsOtherProcessor: {
       title: 'Needs another processor',
@@ -150,7 +150,7 @@ export const apk = {
     targetTooOld: {
       title: 'Targets an Android too old to install',
       message:
-        'It was made for API {{targetSdk}}, which this phone no longer accepts.',
+        'It was made for {{targetSdk}}, which this phone no longer accepts.',
     },
     unsigned: {
       title: 'Not signed',
@@ -203,7 +203,7 @@ export const apk = {
     explanation: {
       pending: 'Until Android has checked it, the file only claims its signer.',
       verified:
-        'The file is unchanged since this key signed it. That does not tell you who holds the key.',
+        'Android confirmed that this key signed the app. That does not tell you who holds the key.',
       notChecked:
         'Android has not checked this file, so it only claims its signer.',
       failed: 'Android rejects the signature, so the signer is only a claim.',
@@ -271,7 +271,7 @@ export const apk = {
   bundle: {
     title: 'Bundle',
     notice:
-      'This is a bundle of APKs, and Sonda shows its base APK. Sonda does not install bundles or have their signatures checked.',
+      'This is a bundle of APKs, and Sonda shows its base APK; the splits may add components. Sonda does not install bundles or have their signatures checked.',
     base: 'Base APK',
     splitCount_one: '{{total}} split',
     splitCount_other: '{{total}} splits',

@@ -92,7 +92,7 @@ export const apk: Translation<typeof english> = {
       unknown:
         'Android no indicó si esta app está instalada ni en qué versión.',
     },
-    refused: 'Android lo rechazaría',
+    refused: 'Instalación poco probable',
     addedCount_one: '{{total}} permiso más',
     addedCount_other: '{{total}} permisos más',
     removedCount_one: '{{total}} permiso menos',
@@ -143,8 +143,7 @@ export const apk: Translation<typeof english> = {
     },
     needsNewerAndroid: {
       title: 'Necesita un Android más reciente',
-      message:
-        'Necesita la API {{minSdk}} y este teléfono tiene la API {{deviceSdk}}.',
+      message: 'Necesita {{minSdk}} y este teléfono tiene {{deviceSdk}}.',
     },
     needsOtherProcessor: {
       title: 'Necesita otro procesador',
@@ -153,8 +152,7 @@ export const apk: Translation<typeof english> = {
     },
     targetTooOld: {
       title: 'Hecho para un Android demasiado antiguo',
-      message:
-        'Se hizo para la API {{targetSdk}}, que este teléfono ya no acepta.',
+      message: 'Se hizo para {{targetSdk}}, que este teléfono ya no acepta.',
     },
     unsigned: {
       title: 'Sin firma',
@@ -211,7 +209,7 @@ export const apk: Translation<typeof english> = {
       pending:
         'Hasta que Android lo compruebe, el archivo solo declara su firmante.',
       verified:
-        'El archivo no ha cambiado desde que esta clave lo firmó. Eso no indica quién tiene la clave.',
+        'Android confirmó que esta clave firmó la app. Eso no indica quién tiene la clave.',
       notChecked:
         'Android no ha comprobado este archivo, así que solo declara su firmante.',
       failed:
@@ -281,7 +279,7 @@ export const apk: Translation<typeof english> = {
   bundle: {
     title: 'Conjunto',
     notice:
-      'Es un conjunto de varios APK, y Sonda muestra su APK base. Sonda no instala conjuntos ni pide comprobar sus firmas.',
+      'Es un conjunto de varios APK, y Sonda muestra su APK base; los demás pueden añadir componentes. Sonda no instala conjuntos ni pide comprobar sus firmas.',
     base: 'APK base',
     splitCount_one: '{{total}} APK dividido',
     splitCount_other: '{{total}} APK divididos',

@@ -91,7 +91,7 @@ export const apk: Translation<typeof english> = {
       unknown:
         'O Android não informou se este app está instalado nem em qual versão.',
     },
-    refused: 'O Android o recusaria',
+    refused: 'Instalação improvável',
     addedCount_one: '{{total}} permissão a mais',
     addedCount_other: '{{total}} permissões a mais',
     removedCount_one: '{{total}} permissão a menos',
@@ -142,8 +142,7 @@ export const apk: Translation<typeof english> = {
     },
     needsNewerAndroid: {
       title: 'Precisa de um Android mais novo',
-      message:
-        'Precisa da API {{minSdk}}, e este celular tem a API {{deviceSdk}}.',
+      message: 'Precisa do {{minSdk}}, e este celular tem o {{deviceSdk}}.',
     },
     needsOtherProcessor: {
       title: 'Precisa de outro processador',
@@ -153,7 +152,7 @@ export const apk: Translation<typeof english> = {
     targetTooOld: {
       title: 'Feito para um Android antigo demais',
       message:
-        'Foi feito para a API {{targetSdk}}, que este celular não aceita mais.',
+        'Foi feito para o {{targetSdk}}, que este celular não aceita mais.',
     },
     unsigned: {
       title: 'Sem assinatura',
@@ -210,7 +209,7 @@ export const apk: Translation<typeof english> = {
       pending:
         'Até o Android verificar, o arquivo apenas declara seu signatário.',
       verified:
-        'O arquivo não mudou desde que esta chave o assinou. Isso não diz quem tem a chave.',
+        'O Android confirmou que esta chave assinou o app. Isso não diz quem tem a chave.',
       notChecked:
         'O Android não verificou este arquivo, então ele apenas declara seu signatário.',
       failed:
@@ -279,7 +278,7 @@ export const apk: Translation<typeof english> = {
   bundle: {
     title: 'Conjunto',
     notice:
-      'Este é um conjunto de APKs, e o Sonda mostra o APK base. O Sonda não instala conjuntos nem pede a verificação das assinaturas deles.',
+      'Este é um conjunto de APKs, e o Sonda mostra o APK base; os demais podem adicionar componentes. O Sonda não instala conjuntos nem pede a verificação das assinaturas deles.',
     base: 'APK base',
     splitCount_one: '{{total}} APK dividido',
     splitCount_other: '{{total}} APKs divididos',

@@ -28,7 +28,7 @@ test('an update shows its versions and permission changes', async ({
 test('a file with another signer is shown as refused', async ({ preview }) => {
   await openApkDetail(preview, buildApk(CHAT_UPDATE));
   await expect(preview.app.getByTestId('apk-impact')).toContainText(
-    'Android would refuse it',
+    'Unlikely to install',
   );
   await expect(preview.app.getByTestId('apk-findings')).toContainText(
     'Another signer',

@@ -178,6 +178,13 @@ describe('a component', () => {
     expect(service.role).toBe('accessibilityService');
   });
 
+  test('has an unread role if its permission cannot be resolved', async () => {
+    const service = createElement('service', {
+      permission: { reference: 0x7f050000 },
+    });
+    expect((await readComponent(service)).role).toBe('unread');
+  });
+
   test('is a device admin by its metadata alone', async () => {
     const metadata = createElement('meta-data', {
       name: 'android.app.device_admin',

@@ -55,12 +55,10 @@ export function listFindings(
   return findings;
 }
 
-export function getHeroTone(
-  { versionChange }: InstallImpact,
-  findings: Finding[],
-): Tone {
+export function getHeroTone(findings: Finding[]): Tone {
   const statuses = findings.map(({ status }) => status);
   if (statuses.includes('fail')) return 'fail';
   if (statuses.includes('warn')) return 'warn';
-  return versionChange === 'unknown' ? 'unknown' : 'accent';
+  // The accent reads as approval, so it needs a signer that Android confirmed.
+  return statuses.includes('pass') ? 'accent' : 'unknown';
 }

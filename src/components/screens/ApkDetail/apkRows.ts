@@ -6,14 +6,11 @@ import {
 import type { ApkFile } from '../../../domain/apk/readApkFile';
 import type { ApkSigning } from '../../../domain/apk/signing/apkSigning';
 import { listFingerprints } from '../../../domain/apk/signing/fingerprints';
+import { formatSdkLevel } from '../../../domain/apps/androidVersions';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
 import type { ValueRowProps } from '../../common/ValueRow';
 
 const MAX_NAME_LENGTH = 255;
-
-function formatFingerprint(sha256: string): string {
-  return sha256.toUpperCase().replace(/(..)(?!$)/g, '$1:');
-}
 
 export function createSignerRows(
   { signers, lineageSha256, schemes }: ApkSigning,
@@ -36,7 +33,7 @@ export function createSignerRows(
       },
       {
         label: t('apk:signature.sha256'),
-        value: formatFingerprint(signer.sha256),
+        value: signer.sha256,
         isCode: true,
       },
       {
@@ -50,7 +47,7 @@ export function createSignerRows(
     ]),
     ...earlierKeys.map(sha256 => ({
       label: t('apk:signature.earlierKey'),
-      value: formatFingerprint(sha256),
+      value: sha256,
       isCode: true,
     })),
     { label: t('apk:signature.schemes'), value: schemes.join(', ') },
@@ -68,7 +65,7 @@ export function createDetailRows(
   function formatSdk(version: SdkVersion | null): string {
     if (version === null) return notDeclared;
     return typeof version === 'number'
-      ? `API ${version}`
+      ? formatSdkLevel(version)
       : sanitizeText(version);
   }
 

@@ -23,7 +23,7 @@ export interface ApkComponent {
   /** The permission that a caller needs. */
   permission: string | null;
   /** The role that the user could give this component in Android's settings. */
-  role: SpecialRole | null;
+  role: SpecialRole | 'unread' | null;
 }
 
 const KIND_BY_ELEMENT_NAME = new Map<string | null, ComponentKind>([
@@ -34,7 +34,7 @@ const KIND_BY_ELEMENT_NAME = new Map<string | null, ComponentKind>([
   ['provider', 'provider'],
 ]);
 
-const SERVICE_ROLE_BY_PERMISSION = new Map<string | null, SpecialRole>([
+const SERVICE_ROLE_BY_PERMISSION = new Map<string, SpecialRole>([
   ['android.permission.BIND_ACCESSIBILITY_SERVICE', 'accessibilityService'],
   [
     'android.permission.BIND_NOTIFICATION_LISTENER_SERVICE',
@@ -49,33 +49,42 @@ function qualifyClassName(packageName: string, name: string): string {
   return name.includes('.') ? name : `${packageName}.${name}`;
 }
 
-function findReceiverRole(
+// An app that targets Android 6 or older can be an admin without the permission.
+async function hasDeviceAdminMetadata(
   manifest: ManifestDocument,
   receiver: XmlElement,
+): Promise<boolean> {
+  for (const metadata of listChildren(receiver, 'meta-data')) {
+    const name = await manifest.readText(metadata, 'name');
+    if (name === 'android.app.device_admin') return true;
+  }
+  return false;
+}
+
+async function readRole(
+  manifest: ManifestDocument,
+  element: XmlElement,
   permission: string | null,
-): SpecialRole | null {
-  // An app that targets Android 6 or older can be an admin without the permission.
+): Promise<ApkComponent['role']> {
+  if (element.name !== 'service' && element.name !== 'receiver') return null;
+  if (permission === null) return 'unread';
+  if (element.name === 'service')
+    return SERVICE_ROLE_BY_PERMISSION.get(permission) ?? null;
   const isDeviceAdmin =
     permission === 'android.permission.BIND_DEVICE_ADMIN' ||
-    listChildren(receiver, 'meta-data').some(
-      metadata =>
-        manifest.getLiteralText(metadata, 'name') ===
-        'android.app.device_admin',
-    );
+    (await hasDeviceAdminMetadata(manifest, element));
   return isDeviceAdmin ? 'deviceAdmin' : null;
 }
 
-function findRole(
+/** An empty string means no permission, and `null` an unresolvable reference. */
+async function readPermission(
   manifest: ManifestDocument,
-  element: XmlElement,
-  kind: ComponentKind,
-  permission: string | null,
-): SpecialRole | null {
-  if (kind === 'receiver')
-    return findReceiverRole(manifest, element, permission);
-  if (kind === 'service')
-    return SERVICE_ROLE_BY_PERMISSION.get(permission) ?? null;
-  return null;
+  element: XmlElement | undefined,
+  defaultPermission: string | null,
+): Promise<string | null> {
+  return manifest.hasAttribute(element, 'permission')
+    ? manifest.readText(element, 'permission')
+    : defaultPermission;
 }
 
 export async function readComponents(
@@ -83,16 +92,17 @@ export async function readComponents(
   targetApiLevel: number,
 ): Promise<ApkComponent[]> {
   const { application, packageName } = manifest;
-  const defaultPermission = await manifest.readText(application, 'permission');
+  const defaultPermission = await readPermission(manifest, application, '');
   const components: ApkComponent[] = [];
   for (const element of application?.children ?? []) {
     const kind = KIND_BY_ELEMENT_NAME.get(element.name);
     if (kind === undefined) continue;
     const name = (await manifest.readText(element, 'name')) ?? '';
-    // An empty permission removes the application's default.
-    const permission =
-      ((await manifest.readText(element, 'permission')) ?? defaultPermission) ||
-      null;
+    const permission = await readPermission(
+      manifest,
+      element,
+      defaultPermission,
+    );
     const isExportedByDefault =
       kind === 'provider'
         ? targetApiLevel < FIRST_API_LEVEL_WITH_PRIVATE_PROVIDERS
@@ -105,8 +115,8 @@ export async function readComponents(
         'exported',
         isExportedByDefault,
       ),
-      permission,
-      role: findRole(manifest, element, kind, permission),
+      permission: permission || null,
+      role: await readRole(manifest, element, permission),
     });
   }
   return components;

@@ -1,7 +1,9 @@
 import {
   assertRange,
   type ByteSource,
+  createDataView,
   getUint64,
+  readBytes,
   readView,
 } from '../byteSource';
 import { InvalidApkError } from '../InvalidApkError';
@@ -32,9 +34,12 @@ async function findEndOffset(
 ): Promise<number | null> {
   const tailSize = Math.min(source.size, END_SIZE + maxCommentSize);
   const tailOffset = source.size - tailSize;
-  const tail = await readView(source, tailOffset, tailSize);
+  const tailBytes = await readBytes(source, tailOffset, tailSize);
+  const tail = createDataView(tailBytes);
   let fallbackOffset: number | null = null;
   for (let index = tailSize - END_SIZE; index >= 0; index -= 1) {
+    index = tailBytes.lastIndexOf(END_SIGNATURE & 0xff, index);
+    if (index === -1) break;
     if (tail.getUint32(index, true) !== END_SIGNATURE) continue;
     // A comment can contain the signature, so a record that ends the file wins.
     const recordEnd = index + END_SIZE + tail.getUint16(index + 20, true);

@@ -1,7 +1,8 @@
 import { Inflate, inflateSync } from 'fflate';
 import { type ByteSource, sliceBytes } from '../byteSource';
 
-// Deflate expands at most 1032 times, so one chunk yields about 4 MB at most.
+// Deflate expands up to 1032 times, so these sizes bound the work of one call.
+const MAX_SINGLE_CALL_SIZE = 8192;
 const CHUNK_SIZE = 4096;
 
 function runInflater<Result>(inflate: () => Result): Result {
@@ -13,7 +14,7 @@ function runInflater<Result>(inflate: () => Result): Result {
 }
 
 // The streaming inflater allocates 160 kB, which costs more than a small entry.
-function createSingleChunkSource(
+function createSingleCallSource(
   deflated: ByteSource,
   size: number,
 ): ByteSource {
@@ -65,7 +66,7 @@ export function createInflatedSource(
   deflated: ByteSource,
   size: number,
 ): ByteSource {
-  return deflated.size <= CHUNK_SIZE
-    ? createSingleChunkSource(deflated, size)
+  return deflated.size <= MAX_SINGLE_CALL_SIZE
+    ? createSingleCallSource(deflated, size)
     : createStreamingSource(deflated, size);
 }

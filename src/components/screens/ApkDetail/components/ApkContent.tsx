@@ -3,8 +3,8 @@ import { listPermissionNames } from '../../../../domain/apk/manifest/packageInfo
 import type { ApkFile } from '../../../../domain/apk/readApkFile';
 import { createDeclaredPermissions } from '../../../../domain/apps/permissions';
 import { useApkVerification } from '../../../../hooks/useApkFile';
+import { useInstallTarget } from '../../../../hooks/useInstallTarget';
 import { useLocalization } from '../../../../hooks/useLocalization';
-import { useProbeQuery } from '../../../../hooks/useProbeQuery';
 import { ListCard } from '../../../common/ListCard';
 import { LoadingBlocks } from '../../../common/LoadingBlocks';
 import { Notice } from '../../../common/Notice';
@@ -37,11 +37,7 @@ export function ApkContent({
   const { t } = localization;
   const { apk, bundle } = file;
   const verification = useApkVerification(uri, file);
-  const { data: target } = useProbeQuery({
-    queryKey: ['installTarget', apk.packageName],
-    readData: probe => probe.getInstallTarget(apk.packageName),
-    gcTime: 0,
-  });
+  const target = useInstallTarget(apk.packageName);
   const permissions = useMemo(
     () => createDeclaredPermissions(listPermissionNames(apk, null)),
     [apk],

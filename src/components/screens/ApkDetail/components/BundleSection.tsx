@@ -6,7 +6,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { ListCard } from '../../../common/ListCard';
 import { Section } from '../../../common/Section';
 import { ValueRow } from '../../../common/ValueRow';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../../../common/ExpandableList';
 
 export function BundleSection({ bundle }: { bundle: Bundle }): ReactElement {
   const { t } = useTranslation('apk');

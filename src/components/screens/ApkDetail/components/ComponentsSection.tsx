@@ -9,7 +9,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import type { IconName } from '../../../common/Icon';
 import { Section } from '../../../common/Section';
 import { ComponentRow } from './ComponentRow';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../../../common/ExpandableList';
 
 const ICON_BY_KIND: Record<ComponentKind, IconName> = {
   activity: 'mobile-screen',

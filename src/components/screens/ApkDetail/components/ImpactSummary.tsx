@@ -4,8 +4,12 @@ import {
   assessInstall,
   type InstallTarget,
 } from '../../../../domain/apk/install/installImpact';
-import { getTargetApiLevel } from '../../../../domain/apk/manifest/packageInfo';
+import {
+  getMinApiLevel,
+  getTargetApiLevel,
+} from '../../../../domain/apk/manifest/packageInfo';
 import type { ApkFile } from '../../../../domain/apk/readApkFile';
+import { formatSdkLevel } from '../../../../domain/apps/androidVersions';
 import { getValueOrNull } from '../../../../domain/facts';
 import { sanitizeText } from '../../../../domain/text/sanitizeText';
 import type { VerificationState } from '../../../../hooks/useApkFile';
@@ -33,9 +37,12 @@ export function ImpactSummary({
   const findings = listFindings(impact, verification);
   const { added = [], removed = [] } = impact.permissionChanges ?? {};
   const messageValues = {
-    minSdk: sanitizeText(String(apk.minSdk)),
-    targetSdk: getTargetApiLevel(apk),
-    deviceSdk: target.sdk ?? '',
+    minSdk:
+      typeof apk.minSdk === 'string'
+        ? `Android ${sanitizeText(apk.minSdk)}`
+        : formatSdkLevel(getMinApiLevel(apk)),
+    targetSdk: formatSdkLevel(getTargetApiLevel(apk)),
+    deviceSdk: target.sdk === null ? '' : formatSdkLevel(target.sdk),
     abis: sanitizeText(apk.abis.join(', ')),
   };
 
@@ -45,7 +52,7 @@ export function ImpactSummary({
         apk={apk}
         installedApp={getValueOrNull(target.installedApp)}
         impact={impact}
-        tone={getHeroTone(impact, findings)}
+        tone={getHeroTone(findings)}
       />
       {findings.length > 0 && (
         <ListCard testID="apk-findings">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { groupPermissions } from '../../../../domain/apps/permissionGroups';
 import { createDeclaredPermissions } from '../../../../domain/apps/permissions';
 import { PermissionRow } from '../../../common/PermissionGroups/PermissionRow';
-import { ExpandableList } from './ExpandableList';
+import { ExpandableList } from '../../../common/ExpandableList';
 
 interface PermissionChangeCardProps {
   change: 'added' | 'removed';

@@ -14,6 +14,8 @@ export function RolesSection({
   components: ApkComponent[];
 }): ReactElement {
   const { t } = useTranslation(['apk', 'common']);
+  const isAnyRoleUnread = components.some(({ role }) => role === 'unread');
+  const undeclaredText = isAnyRoleUnread ? null : t('common:no');
   return (
     <Section label={t('roles.title')}>
       <ListCard testID="apk-roles">
@@ -25,7 +27,7 @@ export function RolesSection({
             <ValueRow
               key={role}
               label={t(`roles.${role}`)}
-              value={t(isDeclared ? 'common:yes' : 'common:no')}
+              value={isDeclared ? t('common:yes') : undeclaredText}
               valueColor={isDeclared ? 'warn' : 'text'}
               note={isDeclared ? t(`roles.risk.${role}`) : undefined}
             />

@@ -6,9 +6,8 @@ import type { ApkListing } from '../../../../probe/apk/ApkListing';
 import { LoadingBlocks } from '../../../common/LoadingBlocks';
 import { MessageCard } from '../../../common/MessageCard';
 import { Notice } from '../../../common/Notice';
+import { ITEM_SKELETON_HEIGHTS } from '../../../common/SearchableList/ItemCard';
 import { DocumentList } from './DocumentList';
-
-const SKELETON_HEIGHTS = [88, 88, 88];
 
 interface DirectoryDocumentsProps {
   listing: ApkListing;
@@ -34,7 +33,7 @@ export function DirectoryDocuments({
         />
       )}
       {status === 'listing' && isEmpty && (
-        <LoadingBlocks heights={SKELETON_HEIGHTS} />
+        <LoadingBlocks heights={ITEM_SKELETON_HEIGHTS} />
       )}
       {status === 'cancelled' && <Notice message={t('explorer.cancelled')} />}
       {skippedDirectoryCount > 0 && (

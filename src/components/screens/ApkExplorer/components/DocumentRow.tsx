@@ -1,15 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { sanitizeText } from '../../../../domain/text/sanitizeText';
 import { useApkSummary } from '../../../../hooks/useApkSummary';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { ApkDocument } from '../../../../probe/apk/ApkListing';
 import { useStackNavigation } from '../../../../routes/navigationHooks';
-import { spacing } from '../../../../theme';
-import { Card } from '../../../common/Card';
 import { IconTile } from '../../../common/IconTile';
-import { Typography } from '../../../common/Typography';
+import { ItemCard } from '../../../common/SearchableList/ItemCard';
 import { SummaryText } from './SummaryText';
 
 export const DocumentRow = memo(function DocumentRow({
@@ -31,36 +28,19 @@ export const DocumentRow = memo(function DocumentRow({
     .join(' · ');
 
   return (
-    <Card
-      style={styles.card}
+    <ItemCard
+      icon={
+        <IconTile
+          name={hasFailed ? 'file-circle-exclamation' : 'cube'}
+          tone={hasFailed ? 'warn' : undefined}
+        />
+      }
+      title={name ? sanitizeText(name) : t('unnamedFile')}
+      description={locationText}
       testID="apk-row"
       onPress={() => navigation.navigate('ApkDetail', { uri, name })}
     >
-      <IconTile
-        name={hasFailed ? 'file-circle-exclamation' : 'cube'}
-        tone={hasFailed ? 'warn' : undefined}
-      />
-      <View style={styles.text}>
-        <Typography variant="bodyStrong">
-          {name ? sanitizeText(name) : t('unnamedFile')}
-        </Typography>
-        <SummaryText summary={summary} />
-        {locationText !== '' && (
-          <Typography variant="caption" color="secondaryText">
-            {locationText}
-          </Typography>
-        )}
-      </View>
-    </Card>
+      <SummaryText summary={summary} />
+    </ItemCard>
   );
-});
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  text: { flex: 1 },
 });

@@ -7,8 +7,11 @@ import { IconTile } from '../../../common/IconTile';
 import { LoadingBlocks } from '../../../common/LoadingBlocks';
 import { MessageCard } from '../../../common/MessageCard';
 import { SearchableList } from '../../../common/SearchableList';
+import {
+  ITEM_SKELETON_HEIGHTS,
+  ItemCard,
+} from '../../../common/SearchableList/ItemCard';
 import { SectionLabel } from '../../../common/SectionLabel';
-import { ChoiceRow, ROW_SKELETON_HEIGHTS } from './ChoiceRow';
 import { LaunchDialog } from './LaunchDialog';
 
 function getActivityTitle({ label, className }: ExportedActivity): string {
@@ -35,7 +38,7 @@ export function ActivityChooser({
 
   function renderHeader(): ReactElement {
     if (activities === undefined)
-      return <LoadingBlocks heights={ROW_SKELETON_HEIGHTS} />;
+      return <LoadingBlocks heights={ITEM_SKELETON_HEIGHTS} />;
     if (activities === null) {
       return (
         <MessageCard
@@ -67,7 +70,7 @@ export function ActivityChooser({
         getSearchText={getActivitySearchText}
         getItemKey={({ className }) => className}
         renderItem={activity => (
-          <ChoiceRow
+          <ItemCard
             icon={<IconTile name="play" />}
             title={getActivityTitle(activity)}
             description={sanitizeText(activity.className)}

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sizes, type Tone } from '../../../../theme';
-import { CapsuleButton } from '../../../common/CapsuleButton';
-import { Icon, type IconName } from '../../../common/Icon';
-import { ListCard } from '../../../common/ListCard';
-import { ListRow } from '../../../common/ListRow';
+import { sizes, type Tone } from '../../../theme';
+import { CapsuleButton } from '../CapsuleButton';
+import { Icon, type IconName } from '../Icon';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
 
 const ROWS_PER_PAGE = 30;
 
