@@ -86,5 +86,10 @@ const UNREAD_FIELDS = {
 
 /** An app as it is known before its label, details and size are read. */
 export function createBareApp(listedApp: ListedApp): InstalledApp {
-  return { ...listedApp, ...UNREAD_FIELDS, label: listedApp.packageName };
+  // Without a JIT, two spreads are several times slower than Object.assign.
+  return Object.assign(
+    { label: listedApp.packageName },
+    listedApp,
+    UNREAD_FIELDS,
+  );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useProbeQuery } from '../../../hooks/useProbeQuery';
+import { useAppIconUri } from '../../../hooks/useAppIconUri';
 import { radii, sizes, useTheme } from '../../../theme';
 import { Icon } from '../Icon';
-
-const ICON_CACHE_DURATION_MS = 120_000;
 
 interface AppIconProps {
   packageName: string;
@@ -17,12 +15,7 @@ export function AppIcon({
   size = sizes.iconTile,
 }: AppIconProps): ReactElement {
   const { colors } = useTheme();
-  const { data: iconUri } = useProbeQuery({
-    queryKey: ['appIcon', packageName],
-    readData: probe => probe.getAppIcon(packageName),
-    staleTime: ICON_CACHE_DURATION_MS,
-    gcTime: ICON_CACHE_DURATION_MS,
-  });
+  const iconUri = useAppIconUri(packageName);
   const sizeStyle = { width: size, height: size };
   return (
     <View
