@@ -62,6 +62,11 @@ export class HostDiscovery {
     this.queueHostnameQueries(ip);
   }
 
+  addLocalModel(value: string): void {
+    const ip = this.target.localAddress;
+    this.addAttribute({ ip, field: 'model', value, priority: Infinity });
+  }
+
   addReply(reply: Datagram): void {
     if (!this.allowedAddresses.has(reply.address)) return;
     const attributes = this.readReply(reply);

@@ -39,7 +39,7 @@ export function hasEndedEmpty(scan: ScanResult): boolean {
   return isPartial(scan) && scan.hosts.every(host => host.isThisPhone);
 }
 
-export function hasEveryAddressAnswered({ hosts, range }: ScanResult): boolean {
+export function isImplausiblyFull({ hosts, range }: ScanResult): boolean {
   const addressCount = countAddresses(range);
   return addressCount > MAX_PLAUSIBLY_FULL_SIZE && hosts.length >= addressCount;
 }

@@ -27,9 +27,9 @@ export const network = {
   progress: {
     label: 'Scan progress',
     starting: 'Starting…',
-    firstPass: 'Checked {{completedCount}} of {{totalCount}} other addresses',
-    secondPass: 'Looking again for sleeping devices',
-    listening: 'Waiting for the last names',
+    firstPass: 'Step 1 of 3: {{completedCount}} of {{totalCount}} addresses',
+    secondPass: 'Step 2 of 3: sleeping devices',
+    listening: 'Step 3 of 3: waiting for names',
   },
   unavailable: {
     notConnected: {
@@ -132,6 +132,8 @@ export const network = {
     suggestionReason:
       'Only the address or only the name matches a device that you labelled.',
     useSuggestion: 'Use “{{label}}”',
+    unverifiedHint:
+      'Sonda needs the Wi-Fi name to trust a device that has no name. Allow location on Sonda’s Wi-Fi screen, scan again, and save this device once more.',
     unverifiedTrust:
       'Not shown as trusted: this device has no name, and Sonda could not confirm the Wi-Fi network.',
   },

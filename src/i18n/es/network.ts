@@ -30,10 +30,9 @@ export const network: Translation<typeof english> = {
   progress: {
     label: 'Progreso del escaneo',
     starting: 'Iniciando…',
-    firstPass:
-      'Revisadas {{completedCount}} de las otras {{totalCount}} direcciones',
-    secondPass: 'Buscando otra vez dispositivos en reposo',
-    listening: 'Esperando los últimos nombres',
+    firstPass: 'Paso 1 de 3: {{completedCount}} de {{totalCount}} direcciones',
+    secondPass: 'Paso 2 de 3: dispositivos en reposo',
+    listening: 'Paso 3 de 3: esperando los nombres',
   },
   unavailable: {
     notConnected: {
@@ -136,6 +135,8 @@ export const network: Translation<typeof english> = {
     suggestionReason:
       'Solo la dirección o solo el nombre coincide con un dispositivo que etiquetaste.',
     useSuggestion: 'Usar “{{label}}”',
+    unverifiedHint:
+      'Sonda necesita el nombre del Wi-Fi para confiar en un dispositivo sin nombre. Permite la ubicación en la pantalla Wi-Fi de Sonda, vuelve a escanear y guarda este dispositivo otra vez.',
     unverifiedTrust:
       'No se muestra como de confianza: este dispositivo no tiene nombre y Sonda no pudo confirmar la red Wi-Fi.',
   },

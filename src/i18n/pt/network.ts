@@ -30,10 +30,9 @@ export const network: Translation<typeof english> = {
   progress: {
     label: 'Progresso da varredura',
     starting: 'Iniciando…',
-    firstPass:
-      'Verificados {{completedCount}} dos outros {{totalCount}} endereços',
-    secondPass: 'Procurando de novo dispositivos em repouso',
-    listening: 'Aguardando os últimos nomes',
+    firstPass: 'Etapa 1 de 3: {{completedCount}} de {{totalCount}} endereços',
+    secondPass: 'Etapa 2 de 3: dispositivos em repouso',
+    listening: 'Etapa 3 de 3: aguardando os nomes',
   },
   unavailable: {
     notConnected: {
@@ -137,6 +136,8 @@ export const network: Translation<typeof english> = {
     suggestionReason:
       'Só o endereço ou só o nome coincide com um dispositivo que você rotulou.',
     useSuggestion: 'Usar “{{label}}”',
+    unverifiedHint:
+      'O Sonda precisa do nome do Wi-Fi para confiar em um dispositivo sem nome. Permita a localização na tela Wi-Fi do Sonda, escaneie de novo e salve este dispositivo outra vez.',
     unverifiedTrust:
       'Não aparece como confiável: este dispositivo não tem nome, e o Sonda não pôde confirmar a rede Wi-Fi.',
   },

@@ -1,5 +1,6 @@
 import { filter, map, Observable, race } from 'rxjs';
 import type { z } from 'zod';
+import { isKnown } from '../../domain/facts';
 import { HostDiscovery } from '../../domain/network/HostDiscovery';
 import type { ScanEndReason, ScanEvent } from '../../domain/network/scanEvent';
 import {
@@ -17,6 +18,7 @@ import {
   type ScanProgressEvent,
   scanProgressEventSchema,
 } from '../schemas/network/scanEvents';
+import { readDeviceBasics } from '../system/systemFacts';
 import { decodeDatagram, runNativeScan, sendQueries } from './nativeScan';
 
 interface ScanContext {
@@ -86,6 +88,9 @@ export function observeScan({
       subscriber.complete();
     }
 
+    readDeviceBasics(reader).then(({ model }) => {
+      if (isKnown(model)) discovery.addLocalModel(model.value);
+    });
     subscriber.add(progress$.subscribe(handleProgress));
     subscriber.add(host$.subscribe(handleHosts));
     subscriber.add(datagram$.subscribe(handleDatagrams));

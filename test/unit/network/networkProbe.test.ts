@@ -54,6 +54,11 @@ test('identifies the devices of the simulated home network', async () => {
   ]);
 });
 
+test('this phone is listed with its own model', async () => {
+  const { hosts } = await scanToEnd();
+  expect(hosts.find(host => host.isThisPhone).model).toBe('Pixel 8');
+});
+
 test('progress rises monotonically to 1', async () => {
   const fractions: number[] = [];
   await scanToEnd(event => {

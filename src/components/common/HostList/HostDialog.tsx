@@ -21,7 +21,7 @@ interface HostDialogProps {
 }
 
 export function HostDialog({
-  entry: { host, record, suggestedLabel },
+  entry: { host, record, suggestedLabel, trust },
   ssidHash,
   onClose,
 }: HostDialogProps): ReactElement {
@@ -87,6 +87,7 @@ export function HostDialog({
         value={trusted}
         onValueChange={setTrusted}
       />
+      {trust === 'unverified' && <Notice message={t('label.unverifiedHint')} />}
       <HostDetails host={host} />
     </ConfirmDialog>
   );

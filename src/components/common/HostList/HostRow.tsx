@@ -55,6 +55,7 @@ export const HostRow = memo(function HostRow({
   const hasKind = host.kind !== 'unknown';
   const description = joinDetails([
     hasKind ? t(`kinds.${host.kind}`) : null,
+    host.name,
     host.model,
     ...listServiceNames(host.services),
   ]);

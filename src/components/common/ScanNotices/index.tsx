@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  hasEveryAddressAnswered,
+  isImplausiblyFull,
   type ScanResult,
 } from '../../../domain/network/scanResult';
 import {
@@ -29,7 +29,7 @@ export function ScanNotices({
       {prefixLength < MIN_SWEEP_PREFIX_LENGTH && (
         <Notice message={t('widerNetwork', { prefixLength })} />
       )}
-      {scan !== null && hasEveryAddressAnswered(scan) && (
+      {scan !== null && isImplausiblyFull(scan) && (
         <Notice tone="warn" message={t('allAnswered')} />
       )}
     </>
