@@ -1,7 +1,7 @@
 import type { EnabledServices } from '../../probe/schemas/watch/enabledServices';
 import type { AppList } from '../apps/appList';
 import type { InstalledApp } from '../apps/installedApp';
-import { type Fact, getValueOrNull } from '../facts';
+import { type Fact, getValueOrNull, isKnown } from '../facts';
 import { type AppGrants, resolveAppGrants } from './appGrants';
 import { compareFlaggedApps, flagApp, type FlaggedApp } from './flaggedApp';
 import type { IndicatorIndex } from './indicators/matchIndicators';
@@ -9,7 +9,7 @@ import {
   listSignerSha1s,
   matchInstalledApp,
 } from './indicators/matchInstalledApp';
-import { indexServiceGrants } from './serviceGrants';
+import { indexServiceGrants, listRunningAccessibilityPackages } from './serviceGrants';
 
 export const PLATFORM_PACKAGE = 'android';
 
@@ -56,6 +56,13 @@ export function surveyApps(
   });
 }
 
+/** A running service proves that its app is installed, whatever the list says. */
+function hasUnlistedService(apps: readonly InstalledApp[], services: GrantFacts['services']): boolean {
+  if (!isKnown(services)) return false;
+  const runningPackages = getValueOrNull(listRunningAccessibilityPackages(services.value)) ?? [];
+  return runningPackages.some(name => !apps.some(app => app.packageName === name));
+}
+
 export function createAppSurvey(
   { appList, services, sdk }: SurveyFacts,
   indicatorIndex: IndicatorIndex,
@@ -66,5 +73,6 @@ export function createAppSurvey(
     .map(({ flag }) => flag)
     .filter(flag => flag !== null)
     .sort(compareFlaggedApps);
-  return { appList, services, sdk, surveyedApps, flaggedApps };
+  const isFull = appList.isFull && !hasUnlistedService(apps, services);
+  return { appList: { ...appList, isFull }, services, sdk, surveyedApps, flaggedApps };
 }

@@ -20,26 +20,22 @@ function parseHolders(setting: Fact<string>): Fact<string[]> {
   );
 }
 
-const HOLDER_READERS: [Grant, (services: EnabledServices) => Fact<string[]>][] =
-  [
-    // Each of the two accessibility sources omits some enabled services.
-    ['accessibility', services => parseHolders(services.accessibilitySetting)],
-    [
-      'accessibility',
-      services =>
-        mapFact(services.accessibilityServiceIds, ids =>
-          ids.map(getComponentPackage),
-        ),
-    ],
-    ['assistant', services => parseHolders(services.assistantSetting)],
-    [
-      'notificationListener',
-      services => parseHolders(services.notificationListenerSetting),
-    ],
-    ['keyboard', services => services.keyboardPackages],
-    ['defaultSms', services => parseHolders(services.defaultSmsPackage)],
-    ['defaultDialer', services => parseHolders(services.defaultDialerPackage)],
-  ];
+export function listRunningAccessibilityPackages(services: EnabledServices): Fact<string[]> {
+  return mapFact(services.accessibilityServiceIds, ids => ids.map(getComponentPackage));
+}
+
+type HolderReader = (services: EnabledServices) => Fact<string[]>;
+
+const HOLDER_READERS: [Grant, HolderReader][] = [
+  // Each of the two accessibility sources omits some enabled services.
+  ['accessibility', services => parseHolders(services.accessibilitySetting)],
+  ['accessibility', listRunningAccessibilityPackages],
+  ['assistant', services => parseHolders(services.assistantSetting)],
+  ['notificationListener', services => parseHolders(services.notificationListenerSetting)],
+  ['keyboard', services => services.keyboardPackages],
+  ['defaultSms', services => parseHolders(services.defaultSmsPackage)],
+  ['defaultDialer', services => parseHolders(services.defaultDialerPackage)],
+];
 
 export function indexServiceGrants(
   services: Fact<EnabledServices>,

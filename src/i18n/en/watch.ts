@@ -1,1 +1,350 @@
-export const watch = {} as const;
+export const watch = {
+  title: 'Who can watch',
+  description: 'Apps that can see your screen, messages or location',
+  reading: 'Reading the apps again…',
+  headline: {
+    serious_one: '{{count}} app may be watching this phone',
+    serious_other: '{{count}} apps may be watching this phone',
+    partlyRead: 'Nothing found in what could be read',
+  },
+  hero: {
+    label: 'Right now',
+    caption_one: 'Sonda looked at {{count}} app in this profile',
+    caption_other: 'Sonda looked at {{appCount}} apps in this profile',
+  },
+  unread: {
+    title: 'The apps could not be read',
+    message:
+      '{{cause}}. Sonda cannot say who can watch. Each tile still leads to its page in Android’s settings.',
+    partial:
+      'Android did not tell Sonda everything, so an app may be missing here. Compare with the page in Android’s settings.',
+  },
+  powersLabel: 'Apps that can',
+  tile: {
+    systemApps_one: '{{count}} is a system app',
+    systemApps_other: '{{count}} are system apps',
+    incomplete: 'May be incomplete',
+  },
+  powers: {
+    screen: {
+      title: 'Read the screen',
+      explanation:
+        'An accessibility service can see what is on the screen, including what you type, and can tap for you. Screen readers and password managers need this. Your assistant sees the screen when you call it.',
+    },
+    notifications: {
+      title: 'Read notifications',
+      explanation:
+        'These apps see your notifications, including the text of chat messages. Watches, cars and home screens need this.',
+    },
+    typing: {
+      title: 'See what you type',
+      explanation:
+        'A keyboard sees everything that you type with it, passwords included. Apps that read the screen can also see your typing.',
+    },
+    messages: {
+      title: 'Read messages and calls',
+      explanation:
+        'These apps can read your text messages, or see who you call and who calls you. Messaging and phone apps need this.',
+    },
+    location: {
+      title: 'Follow your location',
+      explanation:
+        'These apps can learn where the phone is even when you are not using them. Phone finders, maps and fitness apps often ask for this.',
+    },
+    microphone: {
+      title: 'Use the microphone',
+      explanation:
+        'These apps are allowed to record sound. Call, chat and camera apps need this. Sonda cannot tell when they use it.',
+    },
+    camera: {
+      title: 'Use the camera',
+      explanation:
+        'These apps are allowed to take pictures and video. Chat and scanner apps need this. Sonda cannot tell when they use it.',
+    },
+    files: {
+      title: 'Read all files',
+      explanation:
+        'These apps can read your photos, downloads and documents. File managers and backup apps need this.',
+    },
+    install: {
+      title: 'Install apps',
+      explanation:
+        'These apps can offer to install other apps from a file. Browsers and file managers ask for this. If you did not allow it, someone else may have installed an app.',
+    },
+    usage: {
+      title: 'See which apps you use',
+      explanation:
+        'These apps can see which apps you open, and when. Screen time tools need this. Sonda asks for it only to read the size of apps.',
+    },
+  },
+  grants: {
+    accessibility: 'Accessibility service',
+    assistant: 'Default assistant',
+    notificationListener: 'Notification access',
+    keyboard: 'Enabled keyboard',
+    defaultSms: 'Default SMS app',
+    defaultDialer: 'Default phone app',
+    sms: 'SMS permission',
+    callLog: 'Call log permission',
+    backgroundLocation: 'Location permission, all the time',
+    microphone: 'Microphone permission',
+    camera: 'Camera permission',
+    allFiles: 'All files access',
+    legacyStorage: 'Storage permission',
+    installApps: 'Install unknown apps',
+    usageAccess: 'Usage access',
+  },
+  holders: {
+    userApps: 'Installed apps',
+    systemApps: 'Part of the system',
+    unlisted: 'Named by Android, but not in the app list',
+    emptyTitle: 'No app has this access',
+    emptyMessage: 'Sonda reads it again each time you come back.',
+  },
+  flagged: {
+    label: 'Worth a look',
+    severity: { fail: 'Look at this first', warn: 'Worth a look' },
+    powersLabel: 'It can',
+    review: 'Review its access',
+    caveat:
+      'These signs are not proof. If you installed this app yourself and know why it needs this access, there may be nothing to do.',
+  },
+  reasons: {
+    fromFile: 'Installed from a file, not from a store',
+    unknownSource: 'Not installed by a store that Sonda knows',
+    noIcon: 'It has no icon',
+    imitatesSystem: 'Its name looks like part of the system, but it is not',
+    severalPowers: 'It has several of these powers together',
+  },
+  match: {
+    both: 'Strong match: its signing certificate and package name are listed under {{families}}.',
+    certificate:
+      'Strong match: its signing certificate is listed under {{families}}.',
+    name: 'Possible match: only its package name is listed under {{families}}. An unrelated app can have the same name.',
+    stalkerware: 'The list classes that as stalkerware.',
+    watchware: 'The list classes that as a monitoring app that does not hide.',
+  },
+  removal: {
+    title: 'Before you change anything',
+    message:
+      'Removing an app or turning off its access can alert whoever installed it, and can destroy evidence. If that could put you at risk, first contact a domestic abuse service or someone you trust, from another device.',
+  },
+  access: {
+    title: 'App access',
+    installedOn: 'Installed {{date}}',
+    grantsLabel: 'What it can do now',
+    grantsHint: 'Each row opens the Android page where it can be turned off.',
+    none: 'It has none of the powers that Sonda looks for.',
+    incomplete: 'Some of its access could not be read, so it may have more.',
+    admin: 'It is a device admin',
+    adminDescription: 'It cannot be uninstalled while this is on',
+    details: 'App details',
+    detailsDescription: 'Source, signer and every permission',
+    removedTitle: 'This app is not installed',
+    removedMessage:
+      'If it was monitoring you, change your passwords from another device.',
+    unreadTitle: 'This app could not be read',
+  },
+  limits: {
+    label: 'What Sonda cannot see',
+    accounts: {
+      title: 'Shared accounts',
+      advice:
+        'Anyone who knows your Google or email password can read your mail, photos and backups. Check the signed-in devices of each account.',
+    },
+    locationSharing: {
+      title: 'Location sharing',
+      advice:
+        'Maps, family and phone finder apps can share where you are. Check inside each one.',
+    },
+    linkedDevices: {
+      title: 'Linked chat devices',
+      advice:
+        'WhatsApp, Signal and Telegram can be open on someone else’s device. Look for “Linked devices” or “Devices” in each.',
+    },
+    profiles: {
+      title: 'Other profiles',
+      advice:
+        'Apps in a work profile, a private space, a secure folder or another user are hidden from Sonda.',
+    },
+  },
+  list: {
+    addedSummary: 'List added {{date}}',
+    notAdded: 'No list added yet',
+    missingTitle: 'No stalkerware list yet',
+    missingMessage:
+      'Without the list, Sonda cannot recognise known stalkerware. Sonda never goes online, so you add the list as a file.',
+    instructionsLabel: 'Getting the list',
+    instructions:
+      'Download the raw file ioc.yaml from the address below, then import it here. If this phone may be watched, download it on another device and copy it over.',
+    address: 'Address',
+    import: 'Import list',
+    imported_one: 'Imported {{count}} entry',
+    imported_other: 'Imported {{count}} entries',
+    types: {
+      stalkerware: 'Stalkerware list',
+      watchware: 'List of monitoring apps that do not hide',
+    },
+    entries: 'Entries',
+    packages: 'Package names',
+    certificates: 'Certificates',
+    skipped: 'Values left out',
+    skippedNote: 'Malformed values, and public test keys that anyone can use.',
+    added: 'Added',
+    origins: {
+      imported: 'Imported from a file. The list itself may be older.',
+      bundled: 'Came with this copy of Sonda. The list itself may be older.',
+    },
+    remove: 'Remove list',
+    removeQuestion: 'Remove this list?',
+    removeWarning: 'Apps will no longer be compared with it.',
+    credit:
+      'Stalkerware indicators by Echap and contributors, under CC BY 4.0. Sonda keeps only names, types, packages and certificates.',
+    license: 'Licence',
+    caveat:
+      'The list holds only stalkerware that is already known, so no match does not mean that nobody is watching. It also holds some apps that people use openly.',
+    invalidBundle:
+      'The list that came with this copy of Sonda could not be read.',
+    shorterQuestion: 'Use a shorter list?',
+    shorterWarning:
+      'Entries in this file: {{fileCount}}. In the current list: {{activeCount}}. The file may be older or cut short.',
+    replace: 'Replace',
+    rejectedTitle: 'The file was not imported',
+    unchanged: 'Nothing was changed.',
+    errors: {
+      unreadable:
+        'The file could not be opened. Copy it to the phone and pick it again.',
+      tooLarge: 'The file is larger than {{maxSize}}, far more than ioc.yaml.',
+      empty: 'The file is empty.',
+      notText: 'This is not a text file. Pick ioc.yaml itself.',
+      webPage:
+        'This is a saved web page. Use “Download raw file” on that page.',
+      notList: 'The file does not hold a list of apps. Pick ioc.yaml.',
+      invalidYaml:
+        'Line {{lineNumber}} is not valid YAML. Download the file again.',
+      invalidEntry:
+        'The entry at line {{lineNumber}} is not in the format of ioc.yaml: it needs a name and a type (stalkerware or watchware), with packages and certificates as lists.',
+      noIndicators: 'The file names no Android package or certificate.',
+    },
+  },
+  openList: 'Open the list',
+  apk: {
+    title: 'Stalkerware check',
+    noList: 'No list has been added, so this file was not compared.',
+    noMatch:
+      'Its package name and signer are not on the list, which holds only known stalkerware.',
+    noSigner:
+      'Its package name is not on the list. No signer was read, so that was not compared.',
+  },
+  findingsLabel: 'Beyond the score',
+  findingsNote: 'These findings do not change the score.',
+  toolsLabel: 'Look further',
+  listIsNewer:
+    'A stalkerware list was added after this audit. Run the audit again to use it.',
+  findings: {
+    watchers: {
+      title: 'Signs of monitoring',
+      explanation:
+        'Sonda looks for apps that can watch you and also came from a file, hide, pose as the system or hold several powers.',
+      advice:
+        'Open “Who can watch” to see each app’s access before you change anything.',
+    },
+    stalkerware: {
+      title: 'Known stalkerware',
+      explanation:
+        'Sonda compares each app’s package name and signing certificate with Echap’s public list. New stalkerware is not on it.',
+      advice: 'Open the list to import a recent copy and to see any matches.',
+    },
+    screenLock: {
+      title: 'Screen lock',
+      explanation:
+        'Most monitoring apps are installed by someone who holds the unlocked phone for a few minutes.',
+      advice:
+        'Use a PIN or password that nobody else knows, and check which fingerprints and faces can unlock the phone. Someone who uses it now will notice.',
+    },
+    securityPatch: {
+      title: 'Security update',
+      explanation:
+        'Updates close known ways into the phone. This is the date that the system claims.',
+      advice:
+        'Check for a system update. If none is offered, the maker may have stopped supporting this phone.',
+    },
+    userCertificates: {
+      title: 'Added certificate authorities',
+      explanation:
+        'The owner of an added authority can read some encrypted traffic that passes through their network. Employers, schools and ad blockers add them.',
+      advice:
+        'Look at the User tab of Trusted credentials. Whoever added one may notice if you remove it, so first find out who did.',
+    },
+    proxy: {
+      title: 'Proxy',
+      explanation:
+        'A proxy sees which sites the phone contacts. Work and school networks often use one. Sonda sees only the proxy of the current network.',
+      advice:
+        'Look at the proxy in the advanced options of your Wi-Fi network, and ask who runs it.',
+    },
+    vpn: {
+      title: 'VPN',
+      explanation:
+        'A VPN app sees which sites the phone contacts. Android does not tell Sonda which app it is, and a VPN can hide from Sonda.',
+      advice:
+        'If you use a VPN, there is nothing to do. Otherwise, Android’s VPN settings name any app that runs one.',
+    },
+  },
+  details: {
+    absent: 'This phone does not report it',
+    denied: 'Android refused to tell Sonda',
+    error: 'The read failed',
+    timeout: 'Android did not answer in time',
+    incompleteAppList: 'The app list may be cut short',
+    unreadApps: 'Some signers could not be read',
+    flaggedApps_one: '{{count}} app is worth a look',
+    flaggedApps_other: '{{count}} apps are worth a look',
+    unreadAccess: 'Some access could not be read',
+    noFlaggedApps: 'No app stands out',
+    strongMatch_one: '{{count}} app matches known stalkerware',
+    strongMatch_other: '{{count}} apps match known stalkerware',
+    possibleMatch_one: '{{count}} possible match, by name only',
+    possibleMatch_other: '{{count}} possible matches, by name only',
+    overtMatch_one: '{{count}} app is a known monitoring app',
+    overtMatch_other: '{{count}} apps are known monitoring apps',
+    noList: 'Not checked: no stalkerware list was added',
+    noMatch: 'No installed app matches the list',
+    noScreenLock: 'No screen lock: anyone holding the phone can open it',
+    screenLockSet: 'A PIN, pattern or password is set',
+    patchOld_one: 'No security update for {{count}} month',
+    patchOld_other: 'No security update for {{count}} months',
+    patchRecent_one: '{{count}} month old',
+    patchRecent_other: '{{count}} months old',
+    patchCurrent: 'Less than a month old',
+    patchInFuture: 'Dated in the future: the phone’s clock may be wrong',
+    patchInvalid: 'Android gave no valid date',
+    userCertificates_one: '{{count}} authority was added to this phone',
+    userCertificates_other: '{{count}} authorities were added to this phone',
+    noUserCertificates: 'None was added',
+    proxySet: 'Web traffic goes through a proxy',
+    noProxy: 'No proxy on this network',
+    vpnActive: 'A VPN is on',
+    noNetwork: 'Cannot be read while the phone is offline',
+    noVpn: 'No VPN found',
+  },
+  changes: {
+    label: 'What changed',
+    appsLabel: 'Changes to apps',
+    since: 'Since the audit of {{date}}',
+    count_one: '{{count}} change to your apps',
+    count_other: '{{count}} changes to your apps',
+    none: 'No change found in apps, powers or signers',
+    incomplete:
+      'Some facts were not read both times, so a change may be missing.',
+    noInventory:
+      'One of these reports has no record of the installed apps, so apps cannot be compared.',
+    kinds: {
+      signerChanged: 'Signed by someone else now',
+      powersGained: 'Gained powers',
+      added: 'Added',
+      removed: 'Removed',
+      signerRotated: 'New signing key, approved by the old one',
+    },
+  },
+} as const;

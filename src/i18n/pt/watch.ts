@@ -1,4 +1,359 @@
 import type { watch as english } from '../en/watch';
 import type { Translation } from '../Translation';
 
-export const watch: Translation<typeof english> = {};
+export const watch: Translation<typeof english> = {
+  title: 'Quem pode vigiar',
+  description: 'Apps que podem ver sua tela, mensagens ou localização',
+  reading: 'Lendo os apps de novo…',
+  headline: {
+    serious_one: '{{count}} app pode estar vigiando este celular',
+    serious_other: '{{count}} apps podem estar vigiando este celular',
+    partlyRead: 'Nada no que pôde ser lido',
+  },
+  hero: {
+    label: 'Agora',
+    caption_one: 'O Sonda examinou {{count}} app deste perfil',
+    caption_other: 'O Sonda examinou {{appCount}} apps deste perfil',
+  },
+  unread: {
+    title: 'Não foi possível ler os apps',
+    message:
+      '{{cause}}. O Sonda não pode dizer quem pode vigiar. Cada cartão ainda leva à sua página nas configurações do Android.',
+    partial:
+      'O Android não informou tudo ao Sonda, então pode faltar algum app aqui. Compare com a página nas configurações do Android.',
+  },
+  powersLabel: 'Apps que podem',
+  tile: {
+    systemApps_one: '{{count}} é do sistema',
+    systemApps_other: '{{count}} são do sistema',
+    incomplete: 'Podem faltar apps',
+  },
+  powers: {
+    screen: {
+      title: 'Ler a tela',
+      explanation:
+        'Um serviço de acessibilidade pode ver o que está na tela, inclusive o que você digita, e tocar por você. Leitores de tela e gerenciadores de senhas precisam disso. Seu assistente vê a tela quando você o chama.',
+    },
+    notifications: {
+      title: 'Ler notificações',
+      explanation:
+        'Estes apps veem suas notificações, inclusive o texto das conversas. Relógios, carros e telas iniciais precisam disso.',
+    },
+    typing: {
+      title: 'Ver o que você digita',
+      explanation:
+        'Um teclado vê tudo o que você digita com ele, inclusive senhas. Os apps que leem a tela também podem ver o que você digita.',
+    },
+    messages: {
+      title: 'Ler mensagens e chamadas',
+      explanation:
+        'Estes apps podem ler seus SMS ou ver para quem você liga e quem liga para você. Apps de mensagens e de telefone precisam disso.',
+    },
+    location: {
+      title: 'Seguir sua localização',
+      explanation:
+        'Estes apps podem saber onde o celular está mesmo quando você não os usa. Localizadores, mapas e apps de exercício costumam pedir isso.',
+    },
+    microphone: {
+      title: 'Usar o microfone',
+      explanation:
+        'Estes apps têm permissão para gravar som. Apps de chamada, conversa e câmera precisam disso. O Sonda não sabe quando eles o usam.',
+    },
+    camera: {
+      title: 'Usar a câmera',
+      explanation:
+        'Estes apps têm permissão para tirar fotos e gravar vídeos. Apps de conversa e scanners precisam disso. O Sonda não sabe quando eles a usam.',
+    },
+    files: {
+      title: 'Ler todos os arquivos',
+      explanation:
+        'Estes apps podem ler suas fotos, downloads e documentos. Gerenciadores de arquivos e apps de backup precisam disso.',
+    },
+    install: {
+      title: 'Instalar apps',
+      explanation:
+        'Estes apps podem oferecer a instalação de outros a partir de um arquivo. Navegadores e gerenciadores de arquivos pedem isso. Se não foi você quem permitiu, outra pessoa pode ter instalado um app.',
+    },
+    usage: {
+      title: 'Ver quais apps você usa',
+      explanation:
+        'Estes apps podem ver quais apps você abre, e quando. Controles de tempo de tela precisam disso. O Sonda só pede isso para ler o tamanho dos apps.',
+    },
+  },
+  grants: {
+    accessibility: 'Serviço de acessibilidade',
+    assistant: 'Assistente padrão',
+    notificationListener: 'Acesso a notificações',
+    keyboard: 'Teclado ativado',
+    defaultSms: 'App de SMS padrão',
+    defaultDialer: 'App de telefone padrão',
+    sms: 'Permissão de SMS',
+    callLog: 'Permissão de registro de chamadas',
+    backgroundLocation: 'Permissão de localização, o tempo todo',
+    microphone: 'Permissão de microfone',
+    camera: 'Permissão de câmera',
+    allFiles: 'Acesso a todos os arquivos',
+    legacyStorage: 'Permissão de armazenamento',
+    installApps: 'Instalar apps desconhecidos',
+    usageAccess: 'Acesso ao uso',
+  },
+  holders: {
+    userApps: 'Apps instalados',
+    systemApps: 'Parte do sistema',
+    unlisted: 'Citados pelo Android, mas fora da lista de apps',
+    emptyTitle: 'Nenhum app tem este acesso',
+    emptyMessage: 'O Sonda lê de novo sempre que você volta.',
+  },
+  flagged: {
+    label: 'Vale conferir',
+    severity: { fail: 'Confira isto primeiro', warn: 'Vale conferir' },
+    powersLabel: 'Ele pode',
+    review: 'Revisar o acesso',
+    caveat:
+      'Estes sinais não são prova. Se você instalou este app e sabe por que ele precisa desse acesso, talvez não haja nada a fazer.',
+  },
+  reasons: {
+    fromFile: 'Instalado de um arquivo, não de uma loja',
+    unknownSource: 'Não foi instalado por uma loja que o Sonda conheça',
+    noIcon: 'Não tem ícone',
+    imitatesSystem: 'Pelo nome parece ser do sistema, mas não é',
+    severalPowers: 'Reúne vários destes poderes',
+  },
+  match: {
+    both: 'Indício forte: o certificado de assinatura e o nome do pacote constam como {{families}}.',
+    certificate:
+      'Indício forte: o certificado de assinatura consta como {{families}}.',
+    name: 'Possível indício: só o nome do pacote consta como {{families}}. Um app sem relação pode ter o mesmo nome.',
+    stalkerware: 'A lista o classifica como app espião.',
+    watchware:
+      'A lista o classifica como um app de supervisão que não se esconde.',
+  },
+  removal: {
+    title: 'Antes de mudar qualquer coisa',
+    message:
+      'Remover um app ou desativar o acesso dele pode alertar quem o instalou e destruir provas. Se isso puder colocar você em risco, fale antes, de outro aparelho, com um serviço de apoio a vítimas de violência ou com alguém de confiança.',
+  },
+  access: {
+    title: 'Acesso do app',
+    installedOn: 'Instalado em {{date}}',
+    grantsLabel: 'O que ele pode fazer agora',
+    grantsHint: 'Cada linha abre a página do Android onde isso é desativado.',
+    none: 'Ele não tem nenhum dos poderes que o Sonda procura.',
+    incomplete: 'Parte do acesso não pôde ser lida, então ele pode ter mais.',
+    admin: 'É um app de administração',
+    adminDescription: 'Não pode ser desinstalado enquanto isso estiver ativo',
+    details: 'Detalhes do app',
+    detailsDescription: 'Origem, assinatura e todas as permissões',
+    removedTitle: 'Este app não está instalado',
+    removedMessage:
+      'Se ele vigiava você, troque suas senhas em outro aparelho.',
+    unreadTitle: 'Não foi possível ler este app',
+  },
+  limits: {
+    label: 'O que o Sonda não pode ver',
+    accounts: {
+      title: 'Contas em comum',
+      advice:
+        'Quem sabe sua senha do Google ou do e-mail pode ver suas mensagens, fotos e backups. Confira os aparelhos conectados a cada conta.',
+    },
+    locationSharing: {
+      title: 'Localização compartilhada',
+      advice:
+        'Mapas, apps de família e localizadores podem compartilhar onde você está. Confira dentro de cada um.',
+    },
+    linkedDevices: {
+      title: 'Conversas em outros aparelhos',
+      advice:
+        'WhatsApp, Signal e Telegram podem estar abertos no aparelho de outra pessoa. Procure “Dispositivos conectados” ou “Dispositivos” em cada um.',
+    },
+    profiles: {
+      title: 'Outros perfis',
+      advice:
+        'O Sonda não vê os apps de um perfil de trabalho, um espaço privado, uma pasta segura ou outro usuário.',
+    },
+  },
+  list: {
+    addedSummary: 'Lista adicionada em {{date}}',
+    notAdded: 'Ainda sem lista',
+    missingTitle: 'Ainda sem lista de apps espiões',
+    missingMessage:
+      'Sem a lista, o Sonda não reconhece os apps espiões conhecidos. O Sonda nunca acessa a internet, então você adiciona a lista como arquivo.',
+    instructionsLabel: 'Como obter a lista',
+    instructions:
+      'Baixe o arquivo original ioc.yaml no endereço abaixo e importe-o aqui. Se este celular pode estar sendo vigiado, baixe em outro aparelho e copie para cá.',
+    address: 'Endereço',
+    import: 'Importar lista',
+    imported_one: '{{count}} entrada importada',
+    imported_other: '{{count}} entradas importadas',
+    types: {
+      stalkerware: 'Lista de apps espiões',
+      watchware: 'Lista de apps de supervisão que não se escondem',
+    },
+    entries: 'Entradas',
+    packages: 'Nomes de pacote',
+    certificates: 'Certificados',
+    skipped: 'Valores ignorados',
+    skippedNote:
+      'Valores malformados e chaves de teste públicas que qualquer um pode usar.',
+    added: 'Adicionada',
+    origins: {
+      imported: 'Importada de um arquivo. A lista em si pode ser mais antiga.',
+      bundled:
+        'Veio com esta cópia do Sonda. A lista em si pode ser mais antiga.',
+    },
+    remove: 'Remover lista',
+    removeQuestion: 'Remover esta lista?',
+    removeWarning: 'Os apps não serão mais comparados com ela.',
+    credit:
+      'Indicadores de apps espiões da Echap e colaboradores, sob a CC BY 4.0. O Sonda guarda só nomes, tipos, pacotes e certificados.',
+    license: 'Licença',
+    caveat:
+      'A lista só tem apps espiões já conhecidos, então não achar nada não significa que ninguém vigia. Ela também tem alguns apps usados abertamente.',
+    invalidBundle:
+      'Não foi possível ler a lista que veio com esta cópia do Sonda.',
+    shorterQuestion: 'Usar uma lista menor?',
+    shorterWarning:
+      'Entradas neste arquivo: {{fileCount}}. Na lista atual: {{activeCount}}. O arquivo pode ser mais antigo ou estar cortado.',
+    replace: 'Substituir',
+    rejectedTitle: 'O arquivo não foi importado',
+    unchanged: 'Nada foi alterado.',
+    errors: {
+      unreadable:
+        'Não foi possível abrir o arquivo. Copie-o para o celular e escolha de novo.',
+      tooLarge: 'O arquivo passa de {{maxSize}}, muito mais que o ioc.yaml.',
+      empty: 'O arquivo está vazio.',
+      notText: 'Este não é um arquivo de texto. Escolha o próprio ioc.yaml.',
+      webPage:
+        'Esta é uma página da web salva. Use “Download raw file” nessa página.',
+      notList: 'O arquivo não contém uma lista de apps. Escolha o ioc.yaml.',
+      invalidYaml:
+        'A linha {{lineNumber}} não é YAML válido. Baixe o arquivo de novo.',
+      invalidEntry:
+        'A entrada da linha {{lineNumber}} não está no formato do ioc.yaml: ela precisa de name e type (stalkerware ou watchware), com packages e certificates como listas.',
+      noIndicators: 'O arquivo não cita nenhum pacote ou certificado Android.',
+    },
+  },
+  openList: 'Abrir a lista',
+  apk: {
+    title: 'Busca por app espião',
+    noList:
+      'Nenhuma lista foi adicionada, então este arquivo não foi comparado.',
+    noMatch:
+      'O nome do pacote e a assinatura não estão na lista, que só tem apps espiões conhecidos.',
+    noSigner:
+      'O nome do pacote não está na lista. Nenhuma assinatura foi lida, então ela não foi comparada.',
+  },
+  findingsLabel: 'Além da nota',
+  findingsNote: 'Estes resultados não mudam a nota.',
+  toolsLabel: 'Veja mais a fundo',
+  listIsNewer:
+    'Uma lista de apps espiões foi adicionada depois desta auditoria. Repita a auditoria para usá-la.',
+  findings: {
+    watchers: {
+      title: 'Sinais de vigilância',
+      explanation:
+        'O Sonda procura apps que podem vigiar você e que também vieram de um arquivo, se escondem, se passam pelo sistema ou reúnem vários poderes.',
+      advice:
+        'Abra “Quem pode vigiar” para ver o acesso de cada app antes de mudar qualquer coisa.',
+    },
+    stalkerware: {
+      title: 'Apps espiões conhecidos',
+      explanation:
+        'O Sonda compara o nome do pacote e o certificado de assinatura de cada app com a lista pública da Echap. Apps espiões novos não constam nela.',
+      advice:
+        'Abra a lista para importar uma cópia recente e ver se algum app consta nela.',
+    },
+    screenLock: {
+      title: 'Bloqueio de tela',
+      explanation:
+        'A maioria dos apps espiões é instalada por alguém que fica alguns minutos com o celular desbloqueado.',
+      advice:
+        'Use um PIN ou uma senha que ninguém mais saiba, e confira quais digitais e rostos desbloqueiam o celular. Quem o usa hoje vai perceber.',
+    },
+    securityPatch: {
+      title: 'Atualização de segurança',
+      explanation:
+        'As atualizações fecham brechas conhecidas. Esta é a data que o sistema declara.',
+      advice:
+        'Procure uma atualização do sistema. Se não houver, o fabricante pode ter encerrado o suporte a este celular.',
+    },
+    userCertificates: {
+      title: 'Autoridades de certificação adicionadas',
+      explanation:
+        'O dono de uma autoridade adicionada pode ler parte do tráfego criptografado que passa pela rede dele. Empresas, escolas e bloqueadores de anúncios as adicionam.',
+      advice:
+        'Veja a guia Usuário de Credenciais confiáveis. Quem adicionou uma pode perceber se você a remover, então descubra antes quem foi.',
+    },
+    proxy: {
+      title: 'Proxy',
+      explanation:
+        'Um proxy vê quais sites o celular acessa. Redes de trabalho e de escolas costumam usar um. O Sonda só vê o proxy da rede atual.',
+      advice:
+        'Veja o proxy nas opções avançadas da sua rede Wi-Fi e pergunte quem o administra.',
+    },
+    vpn: {
+      title: 'VPN',
+      explanation:
+        'Um app de VPN vê quais sites o celular acessa. O Android não diz ao Sonda qual é o app, e uma VPN pode se esconder do Sonda.',
+      advice:
+        'Se você usa uma VPN, não há nada a fazer. Se não usa, as configurações de VPN do Android mostram qual app mantém uma ativa.',
+    },
+  },
+  details: {
+    absent: 'Este celular não informa isso',
+    denied: 'O Android negou o dado ao Sonda',
+    error: 'A leitura falhou',
+    timeout: 'O Android não respondeu a tempo',
+    incompleteAppList: 'A lista de apps pode estar incompleta',
+    unreadApps: 'Algumas assinaturas não puderam ser lidas',
+    flaggedApps_one: 'Vale conferir {{count}} app',
+    flaggedApps_other: 'Vale conferir {{count}} apps',
+    unreadAccess: 'Alguns acessos não puderam ser lidos',
+    noFlaggedApps: 'Nenhum app chama a atenção',
+    strongMatch_one: '{{count}} app coincide com um app espião conhecido',
+    strongMatch_other: '{{count}} apps coincidem com apps espiões conhecidos',
+    possibleMatch_one: '{{count}} possível indício, só pelo nome',
+    possibleMatch_other: '{{count}} possíveis indícios, só pelo nome',
+    overtMatch_one: '{{count}} app de supervisão conhecido',
+    overtMatch_other: '{{count}} apps de supervisão conhecidos',
+    noList: 'Não verificado: a lista de apps espiões não foi adicionada',
+    noMatch: 'Nenhum app instalado coincide com a lista',
+    noScreenLock: 'Sem bloqueio: quem pegar o celular pode abri-lo',
+    screenLockSet: 'Há um PIN, um padrão ou uma senha',
+    patchOld_one: '{{count}} mês sem atualização de segurança',
+    patchOld_other: '{{count}} meses sem atualização de segurança',
+    patchRecent_one: 'De {{count}} mês atrás',
+    patchRecent_other: 'De {{count}} meses atrás',
+    patchCurrent: 'De menos de um mês atrás',
+    patchInFuture: 'Com data futura: o relógio do celular pode estar errado',
+    patchInvalid: 'O Android não deu uma data válida',
+    userCertificates_one: '{{count}} autoridade foi adicionada a este celular',
+    userCertificates_other:
+      '{{count}} autoridades foram adicionadas a este celular',
+    noUserCertificates: 'Nenhuma foi adicionada',
+    proxySet: 'O tráfego da web passa por um proxy',
+    noProxy: 'Sem proxy nesta rede',
+    vpnActive: 'Há uma VPN ativa',
+    noNetwork: 'Não pode ser lido sem conexão',
+    noVpn: 'Nenhuma VPN encontrada',
+  },
+  changes: {
+    label: 'O que mudou',
+    appsLabel: 'Mudanças nos apps',
+    since: 'Desde a auditoria de {{date}}',
+    count_one: '{{count}} mudança nos seus apps',
+    count_other: '{{count}} mudanças nos seus apps',
+    none: 'Nenhuma mudança encontrada em apps, poderes ou assinaturas',
+    incomplete:
+      'Alguns dados não foram lidos nas duas vezes, então pode faltar alguma mudança.',
+    noInventory:
+      'Um destes relatórios não guarda os apps instalados, então os apps não podem ser comparados.',
+    kinds: {
+      signerChanged: 'Agora com a assinatura de outro autor',
+      powersGained: 'Com mais poderes',
+      added: 'Adicionados',
+      removed: 'Removidos',
+      signerRotated: 'Nova chave de assinatura, aprovada pela anterior',
+    },
+  },
+};

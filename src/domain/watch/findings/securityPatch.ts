@@ -11,7 +11,7 @@ const MAX_PATCH_LEAD_DAYS = 45;
 function decideVerdict(patch: Fact<string>, auditTime: string): FindingVerdict {
   if (!isKnown(patch)) return { status: 'unknown', detail: patch.missing };
   const patchDate = dayjs(patch.value);
-  if (patchDate.format('YYYY-MM-DD') !== patch.value) {
+  if (!patchDate.isValid() || patchDate.format('YYYY-MM-DD') !== patch.value) {
     return { status: 'unknown', detail: 'patchInvalid' };
   }
   const items = [patch.value];

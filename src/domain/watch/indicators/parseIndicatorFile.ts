@@ -1,10 +1,4 @@
-import {
-  type Document,
-  isSeq,
-  LineCounter,
-  type ParsedNode,
-  parseDocument,
-} from 'yaml';
+import { isMap, isSeq, LineCounter, type ParsedNode, parseDocument } from 'yaml';
 import { decodeTextFile } from '../../text/decodeTextFile';
 import {
   countIndicators,
@@ -29,13 +23,10 @@ function findWrongFileCause(text: string): IndicatorFileError['cause'] | null {
   return /^[-[]/.test(firstLine) ? null : 'notList';
 }
 
-function convertNode(node: ParsedNode, yamlDocument: Document): unknown {
-  try {
-    return node.toJS(yamlDocument);
-  } catch {
-    // toJS throws on an unresolved alias and on excessive alias expansion.
-    return null;
-  }
+function hasUniqueKeys(node: ParsedNode): boolean {
+  if (!isMap(node)) return false;
+  const keys = node.items.map(pair => String(pair.key));
+  return new Set(keys).size === keys.length;
 }
 
 function parseEntries(text: string): IndicatorParseResult {
@@ -44,6 +35,8 @@ function parseEntries(text: string): IndicatorParseResult {
     // The core schema would read a fingerprint such as 1234E567… as a number.
     schema: 'failsafe',
     customTags: ['null'],
+    // The parser's own check takes quadratic time.
+    uniqueKeys: false,
     lineCounter,
     prettyErrors: false,
     logLevel: 'error',
@@ -57,13 +50,17 @@ function parseEntries(text: string): IndicatorParseResult {
   if (!isSeq(yamlDocument.contents)) return { error: { cause: 'notList' } };
 
   const indicators: ParsedIndicators = { entries: [], skippedValueCount: 0 };
-  for (const node of yamlDocument.contents.items) {
-    const parsedEntry = parseIndicatorEntry(convertNode(node, yamlDocument));
-    if (parsedEntry === null) return createError('invalidEntry', node.range[0]);
+  const yamlValues: unknown[] = yamlDocument.toJS();
+  for (const [entryIndex, node] of yamlDocument.contents.items.entries()) {
+    const parsedEntry = parseIndicatorEntry(yamlValues[entryIndex]);
+    if (parsedEntry === null || !hasUniqueKeys(node)) {
+      return createError('invalidEntry', node.range[0]);
+    }
     indicators.entries.push(parsedEntry.entry);
     indicators.skippedValueCount += parsedEntry.skippedValueCount;
   }
-  return indicators;
+  const { packageCount, certificateCount } = countIndicators(indicators.entries);
+  return packageCount + certificateCount === 0 ? { error: { cause: 'noIndicators' } } : indicators;
 }
 
 /** Parses a file in the format of Echap's `ioc.yaml`. Never throws. */
@@ -76,10 +73,10 @@ export function parseIndicatorFile(bytes: Uint8Array): IndicatorParseResult {
   const cause = findWrongFileCause(text);
   if (cause !== null) return { error: { cause } };
 
-  const result = parseEntries(text);
-  if ('error' in result) return result;
-  const { packageCount, certificateCount } = countIndicators(result.entries);
-  return packageCount + certificateCount === 0
-    ? { error: { cause: 'noIndicators' } }
-    : result;
+  try {
+    return parseEntries(text);
+  } catch {
+    // The parser throws on excessive nesting and on unresolved or excessive aliases.
+    return { error: { cause: 'notList' } };
+  }
 }

@@ -5,6 +5,7 @@ import { createDeclaredPermissions } from '../../../../domain/apps/permissions';
 import { useApkVerification } from '../../../../hooks/useApkFile';
 import { useInstallTarget } from '../../../../hooks/useInstallTarget';
 import { useLocalization } from '../../../../hooks/useLocalization';
+import { ApkIndicatorNotice } from '../../../common/ApkIndicatorNotice';
 import { ListCard } from '../../../common/ListCard';
 import { LoadingBlocks } from '../../../common/LoadingBlocks';
 import { Notice } from '../../../common/Notice';
@@ -46,6 +47,7 @@ export function ApkContent({
   return (
     <>
       <IdentityCard apk={apk} />
+      <ApkIndicatorNotice packageName={apk.packageName} certificateSha1s={apk.signing.signers.map(signer => signer.sha1)} />
       {target === undefined ? (
         <LoadingBlocks heights={IMPACT_SKELETON_HEIGHTS} />
       ) : (
