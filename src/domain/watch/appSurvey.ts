@@ -9,7 +9,10 @@ import {
   listSignerSha1s,
   matchInstalledApp,
 } from './indicators/matchInstalledApp';
-import { indexServiceGrants, listRunningAccessibilityPackages } from './serviceGrants';
+import {
+  indexServiceGrants,
+  listRunningAccessibilityPackages,
+} from './serviceGrants';
 
 export const PLATFORM_PACKAGE = 'android';
 
@@ -57,10 +60,16 @@ export function surveyApps(
 }
 
 /** A running service proves that its app is installed, whatever the list says. */
-function hasUnlistedService(apps: readonly InstalledApp[], services: GrantFacts['services']): boolean {
+function hasUnlistedService(
+  apps: readonly InstalledApp[],
+  services: GrantFacts['services'],
+): boolean {
   if (!isKnown(services)) return false;
-  const runningPackages = getValueOrNull(listRunningAccessibilityPackages(services.value)) ?? [];
-  return runningPackages.some(name => !apps.some(app => app.packageName === name));
+  const runningPackages =
+    getValueOrNull(listRunningAccessibilityPackages(services.value)) ?? [];
+  return runningPackages.some(
+    name => !apps.some(app => app.packageName === name),
+  );
 }
 
 export function createAppSurvey(
@@ -74,5 +83,11 @@ export function createAppSurvey(
     .filter(flag => flag !== null)
     .sort(compareFlaggedApps);
   const isFull = appList.isFull && !hasUnlistedService(apps, services);
-  return { appList: { ...appList, isFull }, services, sdk, surveyedApps, flaggedApps };
+  return {
+    appList: { ...appList, isFull },
+    services,
+    sdk,
+    surveyedApps,
+    flaggedApps,
+  };
 }

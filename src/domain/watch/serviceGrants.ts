@@ -20,8 +20,12 @@ function parseHolders(setting: Fact<string>): Fact<string[]> {
   );
 }
 
-export function listRunningAccessibilityPackages(services: EnabledServices): Fact<string[]> {
-  return mapFact(services.accessibilityServiceIds, ids => ids.map(getComponentPackage));
+export function listRunningAccessibilityPackages(
+  services: EnabledServices,
+): Fact<string[]> {
+  return mapFact(services.accessibilityServiceIds, ids =>
+    ids.map(getComponentPackage),
+  );
 }
 
 type HolderReader = (services: EnabledServices) => Fact<string[]>;
@@ -31,7 +35,10 @@ const HOLDER_READERS: [Grant, HolderReader][] = [
   ['accessibility', services => parseHolders(services.accessibilitySetting)],
   ['accessibility', listRunningAccessibilityPackages],
   ['assistant', services => parseHolders(services.assistantSetting)],
-  ['notificationListener', services => parseHolders(services.notificationListenerSetting)],
+  [
+    'notificationListener',
+    services => parseHolders(services.notificationListenerSetting),
+  ],
   ['keyboard', services => services.keyboardPackages],
   ['defaultSms', services => parseHolders(services.defaultSmsPackage)],
   ['defaultDialer', services => parseHolders(services.defaultDialerPackage)],

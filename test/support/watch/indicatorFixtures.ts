@@ -1,4 +1,7 @@
-import type { IndicatorEntry, IndicatorList } from '../../../src/domain/watch/indicators/indicatorList';
+import type {
+  IndicatorEntry,
+  IndicatorList,
+} from '../../../src/domain/watch/indicators/indicatorList';
 import { createIndicatorIndex } from '../../../src/domain/watch/indicators/matchIndicators';
 
 export const LISTED_PACKAGE = 'com.example.nightowl';
@@ -23,7 +26,9 @@ export const SAMPLE_YAML = `- name: NightOwl
   - example.net
 `;
 
-export function createEntry(overrides: Partial<IndicatorEntry> = {}): IndicatorEntry {
+export function createEntry(
+  overrides: Partial<IndicatorEntry> = {},
+): IndicatorEntry {
   return {
     name: 'NightOwl',
     type: 'stalkerware',

@@ -16,25 +16,38 @@ test.each([
   ['2026-02-31', { status: 'unknown', detail: 'patchInvalid' }],
   ['Invalid Date', { status: 'unknown', detail: 'patchInvalid' }],
 ])('judges the security patch level %s', (value, expectedVerdict) => {
-  expect(checkSecurityPatch({ value }, AUDIT_TIME)).toMatchObject(expectedVerdict);
+  expect(checkSecurityPatch({ value }, AUDIT_TIME)).toMatchObject(
+    expectedVerdict,
+  );
 });
 
 test.each([
   [{ value: 'O=Example,CN=Example\\, Inc. CA,C=US' }, 'Example, Inc. CA'],
   [{ value: 'O=Example\\,CN=Forged' }, 'O=Example\\,CN=Forged'],
   [{ missing: 'error' as const }, 'user:1.0'],
-])('names the certificate authority with subject %j', (subject, expectedName) => {
-  expect(checkUserCertificates({ value: [{ alias: 'user:1.0', subject }] })).toMatchObject({ status: 'warn', items: [expectedName] });
-});
+])(
+  'names the certificate authority with subject %j',
+  (subject, expectedName) => {
+    expect(
+      checkUserCertificates({ value: [{ alias: 'user:1.0', subject }] }),
+    ).toMatchObject({ status: 'warn', items: [expectedName] });
+  },
+);
 
 describe('checkProxy', () => {
   test('names the script of a PAC proxy', () => {
-    const proxy = { host: 'localhost', port: 40123, pacUrl: 'http://example.com/proxy.pac' };
+    const proxy = {
+      host: 'localhost',
+      port: 40123,
+      pacUrl: 'http://example.com/proxy.pac',
+    };
     expect(checkProxy({ value: [proxy] }, false).items).toEqual([proxy.pacUrl]);
   });
 
   test('passes a cleared proxy', () => {
-    expect(checkProxy({ value: [{ host: '', port: 0, pacUrl: '' }] }, false).status).toBe('pass');
+    expect(
+      checkProxy({ value: [{ host: '', port: 0, pacUrl: '' }] }, false).status,
+    ).toBe('pass');
   });
 
   test('is unknown offline', () => {
@@ -55,15 +68,24 @@ describe('compareFindings', () => {
   const unlocked = checkScreenLock({ value: false });
 
   test('reports a changed status', () => {
-    expect(compareFindings([locked], [unlocked])).toEqual([{ before: locked, after: unlocked }]);
+    expect(compareFindings([locked], [unlocked])).toEqual([
+      { before: locked, after: unlocked },
+    ]);
   });
 
   test('does not report an unread finding', () => {
-    expect(compareFindings([checkScreenLock({ missing: 'denied' })], [unlocked])).toEqual([]);
+    expect(
+      compareFindings([checkScreenLock({ missing: 'denied' })], [unlocked]),
+    ).toEqual([]);
   });
 
   test('does not report a patch level that only aged', () => {
     const patch = { value: '2026-10-05' };
-    expect(compareFindings([checkSecurityPatch(patch, AUDIT_TIME)], [checkSecurityPatch(patch, '2027-01-20T12:00:00.000Z')])).toEqual([]);
+    expect(
+      compareFindings(
+        [checkSecurityPatch(patch, AUDIT_TIME)],
+        [checkSecurityPatch(patch, '2027-01-20T12:00:00.000Z')],
+      ),
+    ).toEqual([]);
   });
 });

@@ -1,21 +1,37 @@
 import { createSimulatedPhone } from '../../../dev/phones/simulatedPhone';
 import { registerDocument } from '../../../dev/phones/system/documents';
-import { type IndicatorEntry, MAX_INDICATOR_FILE_BYTES } from '../../../src/domain/watch/indicators/indicatorList';
-import { loadIndicators, removeImportedList, writeImportedList } from '../../../src/store/indicatorRecords';
+import {
+  type IndicatorEntry,
+  MAX_INDICATOR_FILE_BYTES,
+} from '../../../src/domain/watch/indicators/indicatorList';
+import {
+  loadIndicators,
+  removeImportedList,
+  writeImportedList,
+} from '../../../src/store/indicatorRecords';
 import { createTestServices } from '../../support/testServices';
-import { createEntry, SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
+import {
+  createEntry,
+  SAMPLE_YAML,
+} from '../../support/watch/indicatorFixtures';
 
 function createFixture(assetText: string | null = null) {
   const phone = createSimulatedPhone('stock');
   const services = createTestServices({}, phone);
-  const bundleAsset = (text: string) => phone.watch.setState({ indicatorAsset: new TextEncoder().encode(text) });
+  const bundleAsset = (text: string) =>
+    phone.watch.setState({ indicatorAsset: new TextEncoder().encode(text) });
   if (assetText !== null) bundleAsset(assetText);
   return {
     phone,
     services,
     bundleAsset,
-    importEntry: (entry: IndicatorEntry) => writeImportedList(services.storage, { entries: [entry], skippedValueCount: 0 }),
-    loadOrigins: async () => (await loadIndicators(services)).lists.map(list => list.origin),
+    importEntry: (entry: IndicatorEntry) =>
+      writeImportedList(services.storage, {
+        entries: [entry],
+        skippedValueCount: 0,
+      }),
+    loadOrigins: async () =>
+      (await loadIndicators(services)).lists.map(list => list.origin),
   };
 }
 
@@ -41,7 +57,10 @@ test('the parsed list survives a failed read of the asset', async () => {
 });
 
 test('an invalid asset is reported', async () => {
-  expect(await loadIndicators(createFixture('<html>').services)).toMatchObject({ lists: [], isBundledListInvalid: true });
+  expect(await loadIndicators(createFixture('<html>').services)).toMatchObject({
+    lists: [],
+    isBundledListInvalid: true,
+  });
 });
 
 test('an import replaces the bundled list', async () => {
@@ -76,12 +95,19 @@ test('a list of overt apps is kept beside the stalkerware list', async () => {
 
 test('an oversized document is rejected without being read', async () => {
   const { phone, services } = createFixture();
-  const { uri } = registerDocument(phone, new File([new Uint8Array(MAX_INDICATOR_FILE_BYTES + 1)], 'video.mp4'));
+  const { uri } = registerDocument(
+    phone,
+    new File([new Uint8Array(MAX_INDICATOR_FILE_BYTES + 1)], 'video.mp4'),
+  );
   phone.system.setState({ faults: { readFileRange: 'throw' } });
-  expect(await services.probe.parseIndicatorDocument(uri)).toEqual({ error: { cause: 'tooLarge' } });
+  expect(await services.probe.parseIndicatorDocument(uri)).toEqual({
+    error: { cause: 'tooLarge' },
+  });
 });
 
 test('a document that cannot be opened is reported as unreadable', async () => {
   const { probe } = createFixture().services;
-  expect(await probe.parseIndicatorDocument('content://preview/document/missing')).toEqual({ error: { cause: 'unreadable' } });
+  expect(
+    await probe.parseIndicatorDocument('content://preview/document/missing'),
+  ).toEqual({ error: { cause: 'unreadable' } });
 });

@@ -8,49 +8,84 @@ import { findPowerHolders } from '../../../src/domain/watch/powerHolders';
 import type { EnabledServices } from '../../../src/probe/schemas/watch/enabledServices';
 import { createFakeDeviceProbe } from '../../support/FakeDeviceProbe';
 import { createTestIndex } from '../../support/watch/indicatorFixtures';
-import { createPhoneWithApp, surveyPhone, surveyTestApp, TEST_PACKAGE, type TestApp } from './surveySupport';
+import {
+  createPhoneWithApp,
+  surveyPhone,
+  surveyTestApp,
+  TEST_PACKAGE,
+  type TestApp,
+} from './surveySupport';
 
 async function surveyWithServices(overrides: Partial<EnabledServices>) {
   const facts = await createFakeDeviceProbe().getSurveyFacts();
-  const services = mapFact(facts.services, value => ({ ...value, ...overrides }));
+  const services = mapFact(facts.services, value => ({
+    ...value,
+    ...overrides,
+  }));
   return createAppSurvey({ ...facts, services }, createTestIndex());
 }
 
 describe('grants', () => {
   test.each<[string, TestApp, string[]]>([
     ['two SMS permissions', { permissions: 'READ_SMS RECEIVE_SMS' }, ['sms']],
-    ['a denied permission', { deniedPermissions: ['android.permission.CAMERA'] }, []],
+    [
+      'a denied permission',
+      { deniedPermissions: ['android.permission.CAMERA'] },
+      [],
+    ],
     ['foreground location', { permissions: 'ACCESS_FINE_LOCATION' }, []],
-    ['the storage permission of a current app', { permissions: 'READ_EXTERNAL_STORAGE' }, []],
-    ['the storage permission of an old app', { permissions: 'READ_EXTERNAL_STORAGE', targetSdk: 28 }, ['legacyStorage']],
+    [
+      'the storage permission of a current app',
+      { permissions: 'READ_EXTERNAL_STORAGE' },
+      [],
+    ],
+    [
+      'the storage permission of an old app',
+      { permissions: 'READ_EXTERNAL_STORAGE', targetSdk: 28 },
+      ['legacyStorage'],
+    ],
     ['a keyboard that is not enabled', { roles: ['keyboard'] }, []],
   ])('resolves %s', async (_description, app, expectedGrants) => {
-    expect((await surveyTestApp(createPhoneWithApp(app))).grants).toEqual(expectedGrants);
+    expect((await surveyTestApp(createPhoneWithApp(app))).grants).toEqual(
+      expectedGrants,
+    );
   });
 
   test('any location permission works in the background before Android 10', async () => {
     const phone = createPhoneWithApp({ permissions: 'ACCESS_COARSE_LOCATION' });
-    phone.system.setState(({ properties }) => ({ properties: { ...properties, 'ro.build.version.sdk': '28' } }));
+    phone.system.setState(({ properties }) => ({
+      properties: { ...properties, 'ro.build.version.sdk': '28' },
+    }));
     expect((await surveyTestApp(phone)).grants).toEqual(['backgroundLocation']);
   });
 
   test('foreground location is undecided without the SDK level', async () => {
     const phone = createPhoneWithApp({ permissions: 'ACCESS_COARSE_LOCATION' });
     phone.system.setState({ faults: { readDeviceBasics: 'throw' } });
-    expect(await surveyTestApp(phone)).toMatchObject({ grants: [], unreadGrants: ['backgroundLocation'] });
+    expect(await surveyTestApp(phone)).toMatchObject({
+      grants: [],
+      unreadGrants: ['backgroundLocation'],
+    });
   });
 
-  test.each(['allFiles', 'installApps', 'usageAccess'] as const)('follows the %s app op', async accessName => {
-    const phone = createPhoneWithApp({});
-    setSpecialAccess(phone, TEST_PACKAGE, accessName, true);
-    expect((await surveyTestApp(phone)).grants).toEqual([accessName]);
-  });
+  test.each(['allFiles', 'installApps', 'usageAccess'] as const)(
+    'follows the %s app op',
+    async accessName => {
+      const phone = createPhoneWithApp({});
+      setSpecialAccess(phone, TEST_PACKAGE, accessName, true);
+      expect((await surveyTestApp(phone)).grants).toEqual([accessName]);
+    },
+  );
 });
 
 describe('findPowerHolders', () => {
   test('lists the flagged app before the other holders', async () => {
     const survey = await surveyPhone(createSimulatedPhone('watched'));
-    expect(findPowerHolders(survey, 'screen').userApps.map(({ app }) => app.packageName)).toEqual([
+    expect(
+      findPowerHolders(survey, 'screen').userApps.map(
+        ({ app }) => app.packageName,
+      ),
+    ).toEqual([
       PACKAGE_NAMES.monitoringApp,
       PACKAGE_NAMES.passwordManager,
       PACKAGE_NAMES.screenReader,
@@ -59,47 +94,72 @@ describe('findPowerHolders', () => {
 
   test('unites the two accessibility sources', async () => {
     const survey = await surveyWithServices({
-      accessibilitySetting: { value: `:${PACKAGE_NAMES.chat}/.First:${PACKAGE_NAMES.chat}/.Second` },
-      accessibilityServiceIds: { value: [`${PACKAGE_NAMES.screenReader}/.Reader`] },
+      accessibilitySetting: {
+        value: `:${PACKAGE_NAMES.chat}/.First:${PACKAGE_NAMES.chat}/.Second`,
+      },
+      accessibilityServiceIds: {
+        value: [`${PACKAGE_NAMES.screenReader}/.Reader`],
+      },
     });
-    expect(findPowerHolders(survey, 'screen').userApps.map(({ app }) => app.packageName)).toEqual([
-      PACKAGE_NAMES.chat,
-      PACKAGE_NAMES.screenReader,
-    ]);
+    expect(
+      findPowerHolders(survey, 'screen').userApps.map(
+        ({ app }) => app.packageName,
+      ),
+    ).toEqual([PACKAGE_NAMES.chat, PACKAGE_NAMES.screenReader]);
   });
 
   test('an unset setting means that no app holds the power', async () => {
-    const survey = await surveyWithServices({ notificationListenerSetting: { missing: 'absent' } });
-    expect(findPowerHolders(survey, 'notifications')).toMatchObject({ userApps: [], isComplete: true });
+    const survey = await surveyWithServices({
+      notificationListenerSetting: { missing: 'absent' },
+    });
+    expect(findPowerHolders(survey, 'notifications')).toMatchObject({
+      userApps: [],
+      isComplete: true,
+    });
   });
 
   test('a denied setting makes only its own power incomplete', async () => {
-    const survey = await surveyWithServices({ notificationListenerSetting: { missing: 'denied' } });
+    const survey = await surveyWithServices({
+      notificationListenerSetting: { missing: 'denied' },
+    });
     expect(findPowerHolders(survey, 'notifications').isComplete).toBe(false);
     expect(findPowerHolders(survey, 'screen').isComplete).toBe(true);
   });
 
   test('ignores a setting left by an uninstalled app', async () => {
-    const survey = await surveyWithServices({ accessibilitySetting: { value: `${TEST_PACKAGE}/.Service` } });
+    const survey = await surveyWithServices({
+      accessibilitySetting: { value: `${TEST_PACKAGE}/.Service` },
+    });
     expect(findPowerHolders(survey, 'screen').unlistedPackages).toEqual([]);
   });
 
   test('names a running service whose app is hidden from the list', async () => {
-    const survey = await surveyWithServices({ accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] } });
-    expect(findPowerHolders(survey, 'screen').unlistedPackages).toEqual([TEST_PACKAGE]);
+    const survey = await surveyWithServices({
+      accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] },
+    });
+    expect(findPowerHolders(survey, 'screen').unlistedPackages).toEqual([
+      TEST_PACKAGE,
+    ]);
   });
 });
 
 describe('checkWatchers', () => {
   test.each([
-    'accessibilitySetting', 'accessibilityServiceIds', 'notificationListenerSetting', 'keyboardPackages', 'defaultSmsPackage', 'defaultDialerPackage',
+    'accessibilitySetting',
+    'accessibilityServiceIds',
+    'notificationListenerSetting',
+    'keyboardPackages',
+    'defaultSmsPackage',
+    'defaultDialerPackage',
   ])('does not pass when %s is denied', async field => {
     const survey = await surveyWithServices({ [field]: { missing: 'denied' } });
     expect(checkWatchers(survey).status).toBe('unknown');
   });
 
   test('does not pass when a running service is hidden from the list', async () => {
-    const survey = await surveyWithServices({ accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] } });
+    const survey = await surveyWithServices({
+      accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] },
+    });
     expect(checkWatchers(survey).status).toBe('unknown');
   });
 });

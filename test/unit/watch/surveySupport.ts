@@ -1,7 +1,17 @@
 import { installApp } from '../../../dev/phones/apps/appsState';
-import { createSimulatedApp, expandPermissions, type SimulatedApp } from '../../../dev/phones/apps/simulatedApp';
-import { createSimulatedPhone, type SimulatedPhone } from '../../../dev/phones/simulatedPhone';
-import { type ServiceKind, setServiceEnabled } from '../../../dev/phones/watch/watchState';
+import {
+  createSimulatedApp,
+  expandPermissions,
+  type SimulatedApp,
+} from '../../../dev/phones/apps/simulatedApp';
+import {
+  createSimulatedPhone,
+  type SimulatedPhone,
+} from '../../../dev/phones/simulatedPhone';
+import {
+  type ServiceKind,
+  setServiceEnabled,
+} from '../../../dev/phones/watch/watchState';
 import { createAppSurvey } from '../../../src/domain/watch/appSurvey';
 import { createFakeDeviceProbe } from '../../support/FakeDeviceProbe';
 import { createTestIndex } from '../../support/watch/indicatorFixtures';
@@ -19,7 +29,11 @@ export function createSigningWithSha1(sha1: string) {
   return { signers, history: signers };
 }
 
-export function createPhoneWithApp({ permissions = '', services = [], ...overrides }: TestApp) {
+export function createPhoneWithApp({
+  permissions = '',
+  services = [],
+  ...overrides
+}: TestApp) {
   const phone = createSimulatedPhone('stock');
   const app = createSimulatedApp({
     packageName: TEST_PACKAGE,
@@ -28,15 +42,25 @@ export function createPhoneWithApp({ permissions = '', services = [], ...overrid
     ...overrides,
   });
   installApp(phone, app);
-  for (const kind of services) setServiceEnabled(phone, app.packageName, kind, true);
+  for (const kind of services)
+    setServiceEnabled(phone, app.packageName, kind, true);
   return phone;
 }
 
-export async function surveyPhone(phone: SimulatedPhone, index = createTestIndex()) {
-  return createAppSurvey(await createFakeDeviceProbe({}, phone).getSurveyFacts(), index);
+export async function surveyPhone(
+  phone: SimulatedPhone,
+  index = createTestIndex(),
+) {
+  return createAppSurvey(
+    await createFakeDeviceProbe({}, phone).getSurveyFacts(),
+    index,
+  );
 }
 
-export async function surveyTestApp(phone: SimulatedPhone, index = createTestIndex()) {
+export async function surveyTestApp(
+  phone: SimulatedPhone,
+  index = createTestIndex(),
+) {
   const { surveyedApps } = await surveyPhone(phone, index);
   return surveyedApps.find(({ app }) => app.packageName === TEST_PACKAGE)!;
 }

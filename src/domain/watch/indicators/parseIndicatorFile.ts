@@ -1,4 +1,10 @@
-import { isMap, isSeq, LineCounter, type ParsedNode, parseDocument } from 'yaml';
+import {
+  isMap,
+  isSeq,
+  LineCounter,
+  type ParsedNode,
+  parseDocument,
+} from 'yaml';
 import { decodeTextFile } from '../../text/decodeTextFile';
 import {
   countIndicators,
@@ -59,8 +65,12 @@ function parseEntries(text: string): IndicatorParseResult {
     indicators.entries.push(parsedEntry.entry);
     indicators.skippedValueCount += parsedEntry.skippedValueCount;
   }
-  const { packageCount, certificateCount } = countIndicators(indicators.entries);
-  return packageCount + certificateCount === 0 ? { error: { cause: 'noIndicators' } } : indicators;
+  const { packageCount, certificateCount } = countIndicators(
+    indicators.entries,
+  );
+  return packageCount + certificateCount === 0
+    ? { error: { cause: 'noIndicators' } }
+    : indicators;
 }
 
 /** Parses a file in the format of Echap's `ioc.yaml`. Never throws. */

@@ -47,7 +47,10 @@ export function ApkContent({
   return (
     <>
       <IdentityCard apk={apk} />
-      <ApkIndicatorNotice packageName={apk.packageName} certificateSha1s={apk.signing.signers.map(signer => signer.sha1)} />
+      <ApkIndicatorNotice
+        packageName={apk.packageName}
+        certificateSha1s={apk.signing.signers.map(signer => signer.sha1)}
+      />
       {target === undefined ? (
         <LoadingBlocks heights={IMPACT_SKELETON_HEIGHTS} />
       ) : (
