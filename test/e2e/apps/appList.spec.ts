@@ -1,6 +1,6 @@
 import { PACKAGE_NAMES } from '../../../dev/phones/apps/packageNames';
 import { expect, test } from '../support/fixtures';
-import { getAppRows, openAppList, readRowTexts, searchApps } from './appsPage';
+import { getAppRows, openAppList, readRowTexts } from './appsPage';
 
 test('acceptance 4: System shows only system apps, and "cam" narrows the list', async ({
   preview,
