@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 /**
  * Applies Android's 200% font scale, which react-native-web ignores. Tab labels
- * and gauge figures set `maxFontSizeMultiplier` to 1.2.
+ * and gauge figures set `maxFontSizeMultiplier` to 1.2; icons do not scale.
  */
 export function doubleFontScale(app: Locator) {
   return app.evaluate(root => {
@@ -14,8 +14,9 @@ export function doubleFontScale(app: Locator) {
         [...element.childNodes].some(node => node.nodeType === Node.TEXT_NODE),
     );
     const scaledStyles = textElements.map(element => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (fontFamily.includes('FontAwesome')) return {};
       const scale = element.closest('[role=tab], [role=img]') ? 1.2 : 2;
-      const { fontSize, lineHeight } = getComputedStyle(element);
       return {
         fontSize: `${parseFloat(fontSize) * scale}px`,
         lineHeight: `${parseFloat(lineHeight) * scale}px`,
