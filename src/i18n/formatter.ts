@@ -17,6 +17,7 @@ export interface Formatter {
   formatBytes(byteCount: number, unitBase?: 1000 | 1024): string;
   formatDate(timestamp: Timestamp): string;
   formatDateTime(timestamp: Timestamp): string;
+  formatMonth(timestamp: Timestamp): string;
   /** For example "2 minutes ago". */
   formatRelativeTime(timestamp: Timestamp): string;
   /** For example "3 days". */
@@ -35,6 +36,10 @@ function createFormatter(language: Language): Formatter {
     day: 'numeric',
   } as const;
   const dateFormat = new Intl.DateTimeFormat(language, dateOptions);
+  const monthFormat = new Intl.DateTimeFormat(language, {
+    year: 'numeric',
+    month: 'short',
+  });
   const dateTimeFormat = new Intl.DateTimeFormat(language, {
     ...dateOptions,
     hour: 'numeric',
@@ -72,6 +77,7 @@ function createFormatter(language: Language): Formatter {
     formatDate: timestamp => dateFormat.format(dayjs(timestamp).toDate()),
     formatDateTime: timestamp =>
       dateTimeFormat.format(dayjs(timestamp).toDate()),
+    formatMonth: timestamp => monthFormat.format(dayjs(timestamp).toDate()),
     formatRelativeTime: timestamp =>
       dayjs(timestamp).locale(language).fromNow(),
     formatDuration: durationMs =>
