@@ -25,7 +25,7 @@ export const attestation = {
     bootContradiction: {
       headline: 'The hardware contradicts Android',
       explanation:
-        'They disagree about how this phone started. Tools that hide root change what Android reports, so believe the hardware.',
+        'They disagree about how this phone started. Tools that hide root have this effect, so treat the system as modified.',
     },
     unlocked: {
       headline: 'The bootloader is unlocked',
@@ -132,7 +132,7 @@ export const attestation = {
     revocationTitle: 'Whether the key was revoked',
     revocationMessage:
       'Google lists leaked keys online. Sonda works offline, so an answer forged with a leaked key would pass here.',
-    tamperingTitle: 'Whether Sonda was interfered with',
+    tamperingTitle: 'Whether Sonda was altered',
     tamperingMessage:
       'Someone with root can change what any app shows, including this screen.',
   },

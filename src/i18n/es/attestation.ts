@@ -28,7 +28,7 @@ export const attestation: Translation<typeof english> = {
     bootContradiction: {
       headline: 'El hardware contradice a Android',
       explanation:
-        'No coinciden en cómo arrancó este teléfono. Las herramientas que ocultan el root cambian lo que informa Android, así que cree al hardware.',
+        'No coinciden en cómo arrancó este teléfono. Las herramientas que ocultan el root tienen este efecto, así que considera que el sistema está modificado.',
     },
     unlocked: {
       headline: 'El bootloader no está bloqueado',

@@ -28,7 +28,7 @@ export const attestation: Translation<typeof english> = {
     bootContradiction: {
       headline: 'O hardware contradiz o Android',
       explanation:
-        'Eles discordam sobre como este celular iniciou. Ferramentas que escondem o root mudam o que o Android informa, então acredite no hardware.',
+        'Eles discordam sobre como este celular iniciou. Ferramentas que escondem o root têm esse efeito, então considere que o sistema foi modificado.',
     },
     unlocked: {
       headline: 'O bootloader não está bloqueado',
