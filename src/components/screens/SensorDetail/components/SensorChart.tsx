@@ -80,16 +80,15 @@ export function SensorChart({ model, unit }: SensorChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.sm },
+  chart: { gap: spacing.xs },
   columns: { flexDirection: 'row', gap: spacing.sm },
-  // The overhang centres the outer labels on their grid lines.
   valueAxis: {
     height: CHART_HEIGHT + 2 * spacing.xs,
-    marginTop: -spacing.xs,
     minWidth: spacing.xxl,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  plot: { flex: 1, gap: spacing.xs },
+  // The padding aligns the outer grid lines with the middle of their labels.
+  plot: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs },
   timeAxis: { justifyContent: 'space-between' },
 });
