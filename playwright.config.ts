@@ -14,6 +14,8 @@ export default defineConfig({
     baseURL: process.env.SONDA_PREVIEW_URL,
     viewport: { width: 1000, height: 904 },
     locale: 'en-US',
+    // Opening a browser window costs more than most tests do.
+    reuseContext: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },

@@ -45,7 +45,7 @@ async function listSeriousViolations(page) {
 
 test.use({
   viewport: SMALL_PHONE,
-  contextOptions: { reducedMotion: 'reduce' },
+  reducedMotion: 'reduce',
 });
 
 for (const entry of SCREEN_CATALOG) {
