@@ -17,7 +17,7 @@ export interface SimulatedCluster {
   frequenciesKhz: number[];
 }
 
-export interface SimulatedCpu {
+interface SimulatedCpu {
   cpuinfo: string;
   clusters: SimulatedCluster[];
   governor: string;
@@ -27,7 +27,7 @@ export interface SimulatedCpu {
   cacheSizesKib: { l1: number[]; l2: number[]; l3: number } | null;
 }
 
-export interface SimulatedBattery {
+interface SimulatedBattery {
   levelPct: number;
   capacityMah: number;
   technology: string;

@@ -37,7 +37,7 @@ const FEATURE_NAMES_BY_GROUP = {
   },
 };
 
-export type FeatureGroup = keyof typeof FEATURE_NAMES_BY_GROUP;
+type FeatureGroup = keyof typeof FEATURE_NAMES_BY_GROUP;
 
 export const FEATURE_GROUPS = Object.keys(
   FEATURE_NAMES_BY_GROUP,

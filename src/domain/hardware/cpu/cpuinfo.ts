@@ -4,7 +4,7 @@ export interface CorePart {
   partNumber: number;
 }
 
-export interface CpuinfoProcessor {
+interface CpuinfoProcessor {
   index: number;
   /** Null unless every processor in the file lists its own part. */
   part: CorePart | null;

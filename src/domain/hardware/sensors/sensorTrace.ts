@@ -7,7 +7,7 @@ const ACCURACIES = ['unreliable', 'low', 'medium', 'high'] as const;
 /** Android pads a vendor sensor's event to 16 values. */
 const MAX_VENDOR_AXIS_COUNT = 16;
 
-export interface TracePoint {
+interface TracePoint {
   timeMs: number;
   /** One value per axis. */
   values: readonly (number | null)[];

@@ -6,7 +6,7 @@ export const SENSOR_GROUPS = [
   'other',
 ] as const;
 
-export type SensorGroup = (typeof SENSOR_GROUPS)[number];
+type SensorGroup = (typeof SENSOR_GROUPS)[number];
 
 const VECTOR = ['x', 'y', 'z'] as const;
 const BIASED_VECTOR = [...VECTOR, 'biasX', 'biasY', 'biasZ'] as const;
