@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import {
   type AuditSummary,
+  countAllStatuses,
   countReadChecks,
   getWorstStatus,
 } from '../domain/audit/auditSummary';
@@ -14,9 +15,36 @@ type Translate = TFunction<'audit'>;
 
 /** The headline follows the worst status, never the score. */
 export function formatHeadline(t: Translate, summary: AuditSummary): string {
-  if (countReadChecks(summary) === 0) return t('headline.nothingRead');
+  const { stalkerwareCount, seriousAppCount } = summary.findingSummary;
+  if (stalkerwareCount > 0) {
+    return t('headline.stalkerware', { count: stalkerwareCount });
+  }
+  if (seriousAppCount > 0) {
+    return t('headline.watching', { count: seriousAppCount });
+  }
   const status = getWorstStatus(summary);
-  return t(`headline.${status}`, { count: summary.statusCounts[status] });
+  if (status !== 'unknown') {
+    return t(`headline.${status}`, {
+      count: countAllStatuses(summary)[status],
+    });
+  }
+  if (countReadChecks(summary) === 0) return t('headline.nothingRead');
+  const count = summary.statusCounts.unknown;
+  return count > 0
+    ? t('headline.unknown', { count })
+    : t('headline.partlyRead');
+}
+
+/** Says how many results the headline of a serious finding leaves out, if any. */
+export function formatRemainder(
+  t: Translate,
+  summary: AuditSummary,
+): string | null {
+  const { fail, warn } = countAllStatuses(summary);
+  const { stalkerwareCount, seriousAppCount } = summary.findingSummary;
+  const headlineCount = stalkerwareCount || seriousAppCount || fail;
+  const warnCount = fail + warn - headlineCount;
+  return fail > 0 && warnCount > 0 ? t('moreToReview', { warnCount }) : null;
 }
 
 export function formatCoverage(t: Translate, summary: AuditSummary): string {

@@ -9,6 +9,7 @@ import {
   formatHeadline,
 } from './auditText';
 import type { Formatter } from './formatter';
+import { formatFindingLines, formatFlaggedAppLines } from './watchReportText';
 
 function formatAppLine(
   i18n: I18n,
@@ -37,19 +38,21 @@ function formatCheckLines(i18n: I18n, check: SecurityCheck): string[] {
 export function formatReportText(
   { summary, details }: AuditReport,
   i18n: I18n,
-  { formatDateTime }: Formatter,
+  formatter: Formatter,
 ): string {
   const t = i18n.getFixedT(null, 'audit');
   const notAvailable = i18n.t('notAvailable');
   return [
     i18n.t('history:shareTitle', { name: sanitizeText(summary.name) }),
-    `${i18n.t('history:fields.date')}: ${formatDateTime(summary.createdAt)}`,
+    `${i18n.t('history:fields.date')}: ${formatter.formatDateTime(summary.createdAt)}`,
     `${i18n.t('history:fields.model')}: ${sanitizeText(summary.deviceModel ?? notAvailable)}`,
     `${i18n.t('history:fields.sdk')}: ${summary.osSdk ?? notAvailable}`,
     `${t('spokenScore', { score: summary.score })} · ${formatCoverage(t, summary)}`,
     formatHeadline(t, summary),
     ...(summary.statusCounts.unknown > 0 ? [t('unknownNotice')] : []),
+    ...formatFlaggedAppLines(i18n, details.flaggedApps),
     ...details.checks.flatMap(check => formatCheckLines(i18n, check)),
+    ...formatFindingLines(i18n, formatter, details.findings),
     '',
     t('limitsNote'),
   ].join('\n');

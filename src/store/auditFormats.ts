@@ -11,12 +11,19 @@ import {
   CHECK_IDS,
   CHECK_STATUSES,
 } from '../domain/audit/securityCheck';
+import { EMPTY_FINDING_SUMMARY } from '../domain/watch/findings/findingSummary';
 import type { RecordFormat } from './records';
+import {
+  findingSummarySchema,
+  findingVerdictSchema,
+  flaggedAppSchema,
+} from './watchFormats';
 
 const summarySchema = z.object({
   createdAt: z.iso.datetime(),
   score: z.int().min(0).max(MAX_SCORE),
   statusCounts: z.record(z.enum(CHECK_STATUSES), z.int().nonnegative()),
+  findingSummary: findingSummarySchema.default(EMPTY_FINDING_SUMMARY),
   deviceModel: z.string().nullable(),
   osSdk: z.int().nullable(),
 });
@@ -61,5 +68,11 @@ export const REPORT_SUMMARY_FORMAT: RecordFormat<Omit<ReportSummary, 'id'>> = {
 
 export const AUDIT_DETAILS_FORMAT: RecordFormat<AuditDetails> = {
   version: 1,
-  schema: z.object({ checks: z.array(checkSchema).length(CHECK_IDS.length) }),
+  schema: z.object({
+    checks: z.array(checkSchema).length(CHECK_IDS.length),
+    findings: z
+      .array(findingVerdictSchema.extend({ evidence: z.array(evidenceSchema) }))
+      .default([]),
+    flaggedApps: z.array(flaggedAppSchema).default([]),
+  }),
 };

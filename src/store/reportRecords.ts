@@ -4,8 +4,10 @@ import {
   sortNewestFirst,
 } from '../domain/audit/auditReport';
 import type { AuditDetails } from '../domain/audit/auditSummary';
+import type { Inventory } from '../domain/watch/inventory/inventory';
 import type { KeyValueStore } from '../services/types';
 import { AUDIT_DETAILS_FORMAT, REPORT_SUMMARY_FORMAT } from './auditFormats';
+import { readInventory, writeInventory } from './inventoryRecords';
 import { listRecordKeys, readRecord, writeRecord } from './records';
 
 // A report is the keys `report/<id>/<part>`. It exists while its summary does,
@@ -22,7 +24,10 @@ export interface ReportListing {
 /** The stored text of a removed report, in the order in which it is written. */
 export type ReportEntries = [key: string, text: string][];
 
-function getPartKey(id: string, part: 'summary' | 'details'): string {
+function getPartKey(
+  id: string,
+  part: 'summary' | 'details' | 'inventory',
+): string {
   return `${KEY_PREFIX}${id}/${part}`;
 }
 
@@ -53,6 +58,13 @@ export function readReportDetails(
   return readRecord(storage, getPartKey(id, 'details'), AUDIT_DETAILS_FORMAT);
 }
 
+export function readReportInventory(
+  storage: KeyValueStore,
+  id: string,
+): Inventory | null {
+  return readInventory(storage, getPartKey(id, 'inventory'));
+}
+
 export function writeReportSummary(
   storage: KeyValueStore,
   { id, ...summary }: ReportSummary,
@@ -77,14 +89,17 @@ function removeOrphanedParts(storage: KeyValueStore): void {
 export function writeReport(
   storage: KeyValueStore,
   { summary, details }: AuditReport,
+  inventory: Inventory | null,
 ): boolean {
   const isWritten =
+    writeInventory(storage, getPartKey(summary.id, 'inventory'), inventory) &&
     writeRecord(
       storage,
       getPartKey(summary.id, 'details'),
       AUDIT_DETAILS_FORMAT,
       details,
-    ) && writeReportSummary(storage, summary);
+    ) &&
+    writeReportSummary(storage, summary);
   removeOrphanedParts(storage);
   return isWritten;
 }

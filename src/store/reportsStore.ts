@@ -4,7 +4,7 @@ import {
   listReportsToDrop,
   type ReportSummary,
 } from '../domain/audit/auditReport';
-import type { Audit } from '../domain/audit/auditSummary';
+import type { AuditRun } from '../domain/audit/judgeAudit';
 import {
   listReports,
   removeReport,
@@ -19,7 +19,7 @@ import { createStoreHook, type StoreScope } from './storeScope';
 /** A `boolean` result tells whether the write succeeded. */
 export interface ReportsState extends ReportListing {
   /** Drops `listReportsToDrop(reports)` once the new report is written. */
-  saveReport(audit: Audit, name: string): boolean;
+  saveReport(audit: AuditRun, name: string): boolean;
   renameReport(summary: ReportSummary, name: string): boolean;
   deleteReport(id: string): ReportEntries;
   undoDeletion(entries: ReportEntries): boolean;
@@ -35,12 +35,15 @@ export function createReportsStore({
       return result;
     }
 
-    function addReport({ summary, details }: Audit, name: string): boolean {
+    function addReport(
+      { summary, details, inventory }: AuditRun,
+      name: string,
+    ): boolean {
       const report = {
         summary: { ...summary, id: createUuid(), name: name.trim() },
         details,
       };
-      if (!writeReport(storage, report)) return false;
+      if (!writeReport(storage, report, inventory)) return false;
       for (const { id } of listReportsToDrop(getState().reports)) {
         removeReport(storage, id);
       }

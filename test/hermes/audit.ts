@@ -59,6 +59,14 @@ function createFacts(adminPackages: string[]): AuditFacts {
     selinuxEnforceFile: { value: { errno: 13, text: null } },
     mountTable: { value: createMountTable('rw') },
     suPaths: ABSENT_FACT,
+    services: ABSENT_FACT,
+    protection: {
+      isDeviceSecure: ABSENT_FACT,
+      securityPatch: ABSENT_FACT,
+      userCertificates: ABSENT_FACT,
+      defaultProxies: ABSENT_FACT,
+      vpnTransportFlags: ABSENT_FACT,
+    },
   };
 }
 
@@ -74,7 +82,7 @@ export async function runChecks() {
   assertEqual(change.addedApps[0].packageName, PACKAGE_NAME, 'added admin');
 
   const { summary, details } = createAudit(
-    checks,
+    { checks, findings: [], flaggedApps: [] },
     { deviceModel: null, osSdk: 35 },
     '2026-01-01T00:00:00.000Z',
   );

@@ -5,6 +5,8 @@ import type {
 } from '../../probe/schemas/audit/securityFacts';
 import type { AppList } from '../apps/appList';
 import type { Fact } from '../facts';
+import type { GrantFacts } from '../watch/appSurvey';
+import type { ProtectionFacts } from '../watch/findings/evaluateFindings';
 import type { DebuggingFacts } from './debuggingState';
 
 /** Everything that one audit reads from the phone. */
@@ -17,4 +19,6 @@ export interface AuditFacts extends DebuggingFacts {
   selinuxEnforceFile: Fact<SelinuxEnforceFile>;
   mountTable: Fact<string>;
   suPaths: Fact<PathStatus[]>;
+  services: GrantFacts['services'];
+  protection: ProtectionFacts;
 }

@@ -1,3 +1,9 @@
+import type { Finding } from '../watch/findings/finding';
+import {
+  type FindingSummary,
+  summarizeFindings,
+} from '../watch/findings/findingSummary';
+import type { FlaggedApp } from '../watch/flaggedApp';
 import {
   CHECK_STATUSES,
   type CheckId,
@@ -29,12 +35,16 @@ export interface AuditSummary extends DeviceIdentity {
   /** When the audit ran, in ISO 8601. */
   createdAt: string;
   score: number;
+  /** Of the nine checks. */
   statusCounts: Record<CheckStatus, number>;
+  findingSummary: FindingSummary;
 }
 
 /** The part of an audit whose size grows with the number of apps. */
 export interface AuditDetails {
   checks: SecurityCheck[];
+  findings: Finding[];
+  flaggedApps: FlaggedApp[];
 }
 
 export interface Audit {
@@ -54,10 +64,11 @@ export function calculateScore(checks: readonly CheckOutcome[]): number {
 }
 
 export function createAudit(
-  checks: SecurityCheck[],
+  details: AuditDetails,
   device: DeviceIdentity,
   createdAt: string,
 ): Audit {
+  const { checks, findings, flaggedApps } = details;
   const statusCounts = { fail: 0, warn: 0, unknown: 0, pass: 0 };
   for (const { status } of checks) statusCounts[status] += 1;
   return {
@@ -66,8 +77,9 @@ export function createAudit(
       createdAt,
       score: calculateScore(checks),
       statusCounts,
+      findingSummary: summarizeFindings(findings, flaggedApps),
     },
-    details: { checks },
+    details,
   };
 }
 
@@ -75,6 +87,20 @@ export function countReadChecks({ statusCounts }: AuditSummary): number {
   return statusCounts.fail + statusCounts.warn + statusCounts.pass;
 }
 
-export function getWorstStatus({ statusCounts }: AuditSummary): CheckStatus {
-  return CHECK_STATUSES.find(status => statusCounts[status] > 0) ?? 'unknown';
+/** Counts the nine checks together with the findings beyond them. */
+export function countAllStatuses({
+  statusCounts,
+  findingSummary,
+}: AuditSummary): Record<CheckStatus, number> {
+  return {
+    fail: statusCounts.fail + findingSummary.seriousAppCount,
+    warn: statusCounts.warn + findingSummary.warnCount,
+    unknown: statusCounts.unknown + findingSummary.unreadCount,
+    pass: statusCounts.pass,
+  };
+}
+
+export function getWorstStatus(summary: AuditSummary): CheckStatus {
+  const counts = countAllStatuses(summary);
+  return CHECK_STATUSES.find(status => counts[status] > 0) ?? 'unknown';
 }

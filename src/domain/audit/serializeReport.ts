@@ -14,7 +14,9 @@ export function serializeReport({ summary, details }: AuditReport): string {
     readCheckCount: countReadChecks(summary),
     deviceModel: summary.deviceModel,
     osSdk: summary.osSdk,
+    flaggedApps: details.flaggedApps,
     checks: details.checks,
+    findings: details.findings,
   };
   return JSON.stringify(
     { format: EXPORT_FORMAT, version: EXPORT_VERSION, report },

@@ -11,6 +11,11 @@ export const audit = {
   justNow: 'just now',
   moreToReview: '{{warnCount}} more to review',
   headline: {
+    stalkerware_one: '{{count}} app matches known stalkerware',
+    stalkerware_other: '{{count}} apps match known stalkerware',
+    watching_one: '{{count}} app may be watching this phone',
+    watching_other: '{{count}} apps may be watching this phone',
+    partlyRead: 'Nothing found in what could be read',
     fail_one: '{{count}} serious finding',
     fail_other: '{{count}} serious findings',
     warn_one: '{{count}} thing to review',

@@ -2,11 +2,6 @@ export const watch = {
   title: 'Who can watch',
   description: 'Apps that can see your screen, messages or location',
   reading: 'Reading the apps again…',
-  headline: {
-    serious_one: '{{count}} app may be watching this phone',
-    serious_other: '{{count}} apps may be watching this phone',
-    partlyRead: 'Nothing found in what could be read',
-  },
   hero: {
     label: 'Right now',
     caption_one: 'Sonda looked at {{count}} app in this profile',

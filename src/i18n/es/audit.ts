@@ -14,6 +14,11 @@ export const audit: Translation<typeof english> = {
   justNow: 'ahora',
   moreToReview: '{{warnCount}} más por revisar',
   headline: {
+    stalkerware_one: '{{count}} app coincide con software espía conocido',
+    stalkerware_other: '{{count}} apps coinciden con software espía conocido',
+    watching_one: '{{count}} app podría estar vigilando este teléfono',
+    watching_other: '{{count}} apps podrían estar vigilando este teléfono',
+    partlyRead: 'Nada en lo que se pudo leer',
     fail_one: '{{count}} hallazgo grave',
     fail_other: '{{count}} hallazgos graves',
     warn_one: '{{count}} cosa por revisar',

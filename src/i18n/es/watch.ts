@@ -5,11 +5,6 @@ export const watch: Translation<typeof english> = {
   title: 'Quién puede vigilar',
   description: 'Apps que pueden ver tu pantalla, mensajes o ubicación',
   reading: 'Leyendo las apps de nuevo…',
-  headline: {
-    serious_one: '{{count}} app podría estar vigilando este teléfono',
-    serious_other: '{{count}} apps podrían estar vigilando este teléfono',
-    partlyRead: 'Nada en lo que se pudo leer',
-  },
   hero: {
     label: 'Ahora mismo',
     caption_one: 'Sonda revisó {{count}} app de este perfil',

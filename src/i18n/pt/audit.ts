@@ -14,6 +14,11 @@ export const audit: Translation<typeof english> = {
   justNow: 'agora',
   moreToReview: 'Mais {{warnCount}} para revisar',
   headline: {
+    stalkerware_one: '{{count}} app coincide com um app espião conhecido',
+    stalkerware_other: '{{count}} apps coincidem com apps espiões conhecidos',
+    watching_one: '{{count}} app pode estar vigiando este celular',
+    watching_other: '{{count}} apps podem estar vigiando este celular',
+    partlyRead: 'Nada no que pôde ser lido',
     fail_one: '{{count}} problema grave',
     fail_other: '{{count}} problemas graves',
     warn_one: '{{count}} item para revisar',

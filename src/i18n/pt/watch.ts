@@ -5,11 +5,6 @@ export const watch: Translation<typeof english> = {
   title: 'Quem pode vigiar',
   description: 'Apps que podem ver sua tela, mensagens ou localização',
   reading: 'Lendo os apps de novo…',
-  headline: {
-    serious_one: '{{count}} app pode estar vigiando este celular',
-    serious_other: '{{count}} apps podem estar vigiando este celular',
-    partlyRead: 'Nada no que pôde ser lido',
-  },
   hero: {
     label: 'Agora',
     caption_one: 'O Sonda examinou {{count}} app deste perfil',

@@ -1,31 +1,26 @@
-import { type Audit, createAudit } from '../../domain/audit/auditSummary';
 import { evaluateChecks } from '../../domain/audit/evaluateChecks';
+import { type AuditRun, judgeAudit } from '../../domain/audit/judgeAudit';
 import type { SecurityCheck } from '../../domain/audit/securityCheck';
-import { getValueOrNull } from '../../domain/facts';
+import {
+  createIndicatorIndex,
+  type IndicatorIndex,
+} from '../../domain/watch/indicators/matchIndicators';
 import type { ProbeContext } from '../ProbeContext';
 import { readAuditFacts } from './readAuditFacts';
 
 export interface AuditProbe {
   /** The nine checks, in the order of `CHECK_IDS`. */
   runChecks(): Promise<SecurityCheck[]>;
-  /** The same checks with their score, time and device, from one read. */
-  runAudit(): Promise<Audit>;
+  /** The same checks with their score, the further findings and the inventory. */
+  runAudit(indicatorIndex?: IndicatorIndex): Promise<AuditRun>;
 }
 
 export function createAuditProbe(context: ProbeContext): AuditProbe {
   return {
     runChecks: async () => evaluateChecks(await readAuditFacts(context)),
-    async runAudit() {
+    async runAudit(indicatorIndex = createIndicatorIndex([])) {
       const facts = await readAuditFacts(context);
-      const device = {
-        deviceModel: getValueOrNull(facts.model),
-        osSdk: getValueOrNull(facts.sdk),
-      };
-      return createAudit(
-        evaluateChecks(facts),
-        device,
-        new Date().toISOString(),
-      );
+      return judgeAudit(facts, indicatorIndex, new Date().toISOString());
     },
   };
 }

@@ -8,6 +8,10 @@ import {
   pathStatusesSchema,
 } from '../schemas/audit/securityFacts';
 import { readDeviceBasics, readSystemProperties } from '../system/systemFacts';
+import {
+  readEnabledServices,
+  readProtectionSettings,
+} from '../watch/watchFacts';
 import { readDebugSettings, readSelinuxEnforceFile } from './securityFacts';
 
 /** Reads every fact afresh and concurrently. Never rejects. */
@@ -36,9 +40,11 @@ export async function readAuditFacts({
     args: [SU_PATHS],
     schema: pathStatusesSchema,
   });
+  const services = readEnabledServices(reader);
+  const protectionSettings = readProtectionSettings(reader);
   const appList = packageReader.readAppList();
 
-  const { model, sdk, buildTags } = await deviceBasics;
+  const { model, sdk, buildTags, securityPatch } = await deviceBasics;
   return {
     model,
     sdk,
@@ -50,6 +56,8 @@ export async function readAuditFacts({
     encryptionStatus: await encryptionStatus,
     mountTable: await mountTable,
     suPaths: await suPaths,
+    services: await services,
+    protection: { ...(await protectionSettings), securityPatch },
     appList: await appList,
   };
 }

@@ -1,31 +1,39 @@
+import type { Fact } from '../../domain/facts';
 import type { GrantFacts } from '../../domain/watch/appSurvey';
-import type { ProtectionFacts } from '../../domain/watch/findings/evaluateFindings';
 import type { FactReader } from '../factReader';
-import { enabledServicesSchema } from '../schemas/watch/enabledServices';
-import { protectionSettingsSchema } from '../schemas/watch/protectionSettings';
+import {
+  type EnabledServices,
+  enabledServicesSchema,
+} from '../schemas/watch/enabledServices';
+import {
+  type ProtectionSettings,
+  protectionSettingsSchema,
+} from '../schemas/watch/protectionSettings';
 import { readDeviceBasics } from '../system/systemFacts';
+
+// Not readFields: an absent field means "no holder", but an absent response does not.
+export function readEnabledServices(
+  reader: FactReader,
+): Promise<Fact<EnabledServices>> {
+  return reader.readFact({
+    method: 'readEnabledServices',
+    schema: enabledServicesSchema,
+  });
+}
+
+export function readProtectionSettings(
+  reader: FactReader,
+): Promise<ProtectionSettings> {
+  return reader.readFields({
+    method: 'readProtectionSettings',
+    schema: protectionSettingsSchema,
+  });
+}
 
 export async function readGrantFacts(reader: FactReader): Promise<GrantFacts> {
   const [services, { sdk }] = await Promise.all([
-    // Not readFields: an absent field means "no holder", but an absent call does not.
-    reader.readFact({
-      method: 'readEnabledServices',
-      schema: enabledServicesSchema,
-    }),
+    readEnabledServices(reader),
     readDeviceBasics(reader),
   ]);
   return { services, sdk };
-}
-
-export async function readProtectionFacts(
-  reader: FactReader,
-): Promise<ProtectionFacts> {
-  const [settings, { securityPatch }] = await Promise.all([
-    reader.readFields({
-      method: 'readProtectionSettings',
-      schema: protectionSettingsSchema,
-    }),
-    readDeviceBasics(reader),
-  ]);
-  return { ...settings, securityPatch };
 }

@@ -18,15 +18,19 @@ export async function seedReports(
   const storage = createMemoryStore();
   for (const [index, profile] of profiles.entries()) {
     const probe = createFakeDeviceProbe({}, createSimulatedPhone(profile));
-    const { summary, details } = await probe.runAudit();
+    const { summary, details, inventory } = await probe.runAudit();
     const id = String(index + 1);
     const createdAt = new Date(
       Date.UTC(2025, 0, 6 + index * 7, 9),
     ).toISOString();
-    writeReport(storage, {
-      summary: { ...summary, id, name: `Report ${id}`, createdAt },
-      details,
-    });
+    writeReport(
+      storage,
+      {
+        summary: { ...summary, id, name: `Report ${id}`, createdAt },
+        details,
+      },
+      inventory,
+    );
   }
   const entries = storage
     .getAllKeys()

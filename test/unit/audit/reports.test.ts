@@ -84,7 +84,9 @@ test('the JSON export is versioned and holds the report', async () => {
       readCheckCount: 9,
       deviceModel: 'Pixel 8',
       osSdk: 36,
+      flaggedApps: [],
       checks: report.details.checks,
+      findings: report.details.findings,
     },
   });
 });

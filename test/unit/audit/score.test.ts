@@ -4,6 +4,7 @@ import {
   CHECK_IDS,
   CHECK_STATUSES,
 } from '../../../src/domain/audit/securityCheck';
+import { EMPTY_FINDING_SUMMARY } from '../../../src/domain/watch/findings/findingSummary';
 import { formatHeadline } from '../../../src/i18n/auditText';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { audit } from '../../../src/i18n/en/audit';
@@ -53,7 +54,12 @@ test.each([
   [{ fail: 0, warn: 0, unknown: 0, pass: 9 }, 'These checks found nothing'],
 ])('the headline of %j is "%s"', (statusCounts, expected) => {
   const translate = createI18n('en').getFixedT(null, 'audit');
-  expect(formatHeadline(translate, { statusCounts })).toBe(expected);
+  expect(
+    formatHeadline(translate, {
+      statusCounts,
+      findingSummary: EMPTY_FINDING_SUMMARY,
+    }),
+  ).toBe(expected);
 });
 
 test('no audit string calls a phone safe or clean', () => {

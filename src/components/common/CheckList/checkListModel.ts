@@ -42,7 +42,7 @@ const ADVICE_KEY_BY_REASON: Partial<Record<CheckReason, ParseKeys<'audit'>>> = {
   testKeys: 'advice.testKeys',
 };
 
-interface CheckGroup {
+export interface CheckGroup {
   name: 'findings' | 'unknown' | 'passed';
   checks: SecurityCheck[];
 }

@@ -6,7 +6,11 @@ import {
   MAX_SCORE,
 } from '../../../domain/audit/auditSummary';
 import { useAuditAge } from '../../../hooks/useAuditAge';
-import { formatCoverage, formatHeadline } from '../../../i18n/auditText';
+import {
+  formatCoverage,
+  formatHeadline,
+  formatRemainder,
+} from '../../../i18n/auditText';
 import { HeroSummary } from '../HeroSummary';
 import { RingGauge } from '../RingGauge';
 
@@ -16,9 +20,9 @@ export function ScoreSummary({
   summary: AuditSummary;
 }): ReactElement {
   const { t } = useTranslation('audit');
-  const { createdAt, score, statusCounts } = summary;
+  const { createdAt, score } = summary;
   const age = useAuditAge(createdAt);
-  const hasSecondaryFindings = statusCounts.fail > 0 && statusCounts.warn > 0;
+  const remainder = formatRemainder(t, summary);
   // With no check read the score is 100, and a full ring would look like a pass.
   const ringFraction = countReadChecks(summary) === 0 ? 0 : score / MAX_SCORE;
   return (
@@ -26,11 +30,7 @@ export function ScoreSummary({
       label={t('scoreLabel')}
       headline={formatHeadline(t, summary)}
       caption={`${formatCoverage(t, summary)} · ${age}`}
-      badges={
-        hasSecondaryFindings
-          ? [t('moreToReview', { warnCount: statusCounts.warn })]
-          : []
-      }
+      badges={remainder === null ? [] : [remainder]}
       leading={
         <RingGauge
           variant="hero"

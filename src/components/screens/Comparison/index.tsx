@@ -7,6 +7,8 @@ import { ListCard } from '../../common/ListCard';
 import { ScreenLayout } from '../../common/ScreenLayout';
 import { CheckChanges } from './components/CheckChanges';
 import { ComparedReport } from './components/ComparedReport';
+import { FindingChanges } from './components/FindingChanges';
+import { InventoryChanges } from './components/InventoryChanges';
 
 export default function ComparisonScreen(): ReactElement {
   const { t } = useTranslation('history');
@@ -25,10 +27,17 @@ export default function ComparisonScreen(): ReactElement {
         </ListCard>
       )}
       {older.details && newer.details ? (
-        <CheckChanges
-          olderChecks={older.details.checks}
-          newerChecks={newer.details.checks}
-        />
+        <>
+          <InventoryChanges olderId={olderId} newerId={newerId} />
+          <FindingChanges
+            olderFindings={older.details.findings}
+            newerFindings={newer.details.findings}
+          />
+          <CheckChanges
+            olderChecks={older.details.checks}
+            newerChecks={newer.details.checks}
+          />
+        </>
       ) : (
         <DamagedReportCard />
       )}

@@ -7,7 +7,7 @@ import {
   useRouteParams,
   useStackNavigation,
 } from '../../../routes/navigationHooks';
-import { CheckList } from '../../common/CheckList';
+import { AuditResults } from '../../common/AuditResults';
 import { DamagedReportCard } from '../../common/DamagedReportCard';
 import { ListCard } from '../../common/ListCard';
 import { Notice } from '../../common/Notice';
@@ -49,7 +49,7 @@ export default function ReportScreen(): ReactElement {
       {details === null ? (
         <DamagedReportCard />
       ) : (
-        <CheckList checks={details.checks} />
+        <AuditResults details={details} />
       )}
     </ScreenLayout>
   );

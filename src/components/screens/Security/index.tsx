@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
 import { useStackNavigation } from '../../../routes/navigationHooks';
 import { useAuditStore } from '../../../store/auditStore';
+import { AuditResults } from '../../common/AuditResults';
 import { CapsuleButton } from '../../common/CapsuleButton';
-import { CheckList } from '../../common/CheckList';
 import { LoadingBlocks } from '../../common/LoadingBlocks';
 import { Notice } from '../../common/Notice';
 import { ScoreCard } from '../../common/ScoreCard';
 import { ScreenLayout } from '../../common/ScreenLayout';
-import { AttestationLink } from './components/AttestationLink';
 import { AuditActions } from './components/AuditActions';
 import { CheckOverview } from './components/CheckOverview';
+import { NewerListNotice } from './components/NewerListNotice';
+import { RecentChanges } from './components/RecentChanges';
+import { SecurityTools } from './components/SecurityTools';
 
 const SKELETON_HEIGHTS = [144, 288];
 
@@ -21,6 +23,7 @@ export default function SecurityScreen(): ReactElement {
   const {
     summary,
     details,
+    inventory,
     isRunning,
     errorText,
     hasWriteFailed,
@@ -28,7 +31,7 @@ export default function SecurityScreen(): ReactElement {
     runAudit,
   } = useAuditStore(state => state);
   useLayoutEffect(loadDetails, [loadDetails]);
-  const audit = summary && details && { summary, details };
+  const audit = summary && details && { summary, details, inventory };
 
   return (
     <ScreenLayout
@@ -61,11 +64,18 @@ export default function SecurityScreen(): ReactElement {
         />
       )}
       {isRunning && <LoadingBlocks heights={SKELETON_HEIGHTS} />}
+      {(isRunning || audit === null) && <SecurityTools />}
       {!isRunning && audit === null && <CheckOverview />}
       {!isRunning && audit !== null && (
-        <CheckList checks={audit.details.checks} />
+        <>
+          <NewerListNotice auditTime={audit.summary.createdAt} />
+          <AuditResults
+            details={audit.details}
+            changes={<RecentChanges />}
+            tools={<SecurityTools />}
+          />
+        </>
       )}
-      <AttestationLink />
     </ScreenLayout>
   );
 }

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { CheckChange } from '../../../../domain/audit/compareChecks';
-import { spacing } from '../../../../theme';
-import { Card } from '../../../common/Card';
+import { formatCheckDetail } from '../../../../i18n/auditText';
 import { ICON_BY_CHECK } from '../../../common/CheckList/checkListModel';
-import { IconTile } from '../../../common/IconTile';
 import { ReportedApps } from '../../../common/ReportedApps';
 import { Section } from '../../../common/Section';
-import { Typography } from '../../../common/Typography';
+import { ChangeCard } from './ChangeCard';
 import { VerdictRow } from './VerdictRow';
 
 export function CheckChangeCard({
@@ -16,18 +13,25 @@ export function CheckChangeCard({
 }: {
   change: CheckChange;
 }): ReactElement {
-  const { t } = useTranslation(['history', 'audit']);
+  const { t } = useTranslation('history');
+  const translateAudit = useTranslation('audit').t;
   const { before, after, addedApps, removedApps } = change;
   return (
-    <Card testID={`change-${after.id}`}>
-      <View style={styles.header}>
-        <IconTile name={ICON_BY_CHECK[after.id]} />
-        <Typography role="heading" variant="subheading" style={styles.title}>
-          {t(`audit:checks.${after.id}.title`)}
-        </Typography>
-      </View>
-      <VerdictRow label={t('compare.earlier')} check={before} />
-      <VerdictRow label={t('compare.later')} check={after} />
+    <ChangeCard
+      icon={ICON_BY_CHECK[after.id]}
+      title={translateAudit(`checks.${after.id}.title`)}
+      testID={`change-${after.id}`}
+    >
+      <VerdictRow
+        label={t('compare.earlier')}
+        detail={formatCheckDetail(translateAudit, before)}
+        status={before.status}
+      />
+      <VerdictRow
+        label={t('compare.later')}
+        detail={formatCheckDetail(translateAudit, after)}
+        status={after.status}
+      />
       {addedApps.length > 0 && (
         <Section label={t('compare.added')} testID="added-apps">
           <ReportedApps apps={addedApps} />
@@ -38,11 +42,6 @@ export function CheckChangeCard({
           <ReportedApps apps={removedApps} />
         </Section>
       )}
-    </Card>
+    </ChangeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-});

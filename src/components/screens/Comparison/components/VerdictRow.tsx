@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SecurityCheck } from '../../../../domain/audit/securityCheck';
-import { formatCheckDetail } from '../../../../i18n/auditText';
+import type { CheckStatus } from '../../../../domain/audit/securityCheck';
 import { StatusBadge } from '../../../common/StatusBadge';
 import { Typography } from '../../../common/Typography';
 import { WrapRow } from '../../../common/WrapRow';
@@ -11,20 +9,24 @@ const MIN_TEXT_WIDTH = 128;
 
 interface VerdictRowProps {
   label: string;
-  check: SecurityCheck;
+  detail: string;
+  status: CheckStatus;
 }
 
-export function VerdictRow({ label, check }: VerdictRowProps): ReactElement {
-  const { t } = useTranslation('audit');
+export function VerdictRow({
+  label,
+  detail,
+  status,
+}: VerdictRowProps): ReactElement {
   return (
     <WrapRow accessible>
       <View style={styles.text}>
         <Typography variant="caption" color="secondaryText">
           {label}
         </Typography>
-        <Typography>{formatCheckDetail(t, check)}</Typography>
+        <Typography>{detail}</Typography>
       </View>
-      <StatusBadge status={check.status} />
+      <StatusBadge status={status} />
     </WrapRow>
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Audit } from '../../../../domain/audit/auditSummary';
+import type { AuditRun } from '../../../../domain/audit/judgeAudit';
 import { CapsuleButton } from '../../../common/CapsuleButton';
 import { WrapRow } from '../../../common/WrapRow';
 import { SaveReportDialog } from './SaveReportDialog';
 
 interface AuditActionsProps {
-  audit: Audit | null;
+  audit: AuditRun | null;
   isRunning: boolean;
   onRun(): void;
 }

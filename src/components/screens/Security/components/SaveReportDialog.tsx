@@ -4,7 +4,7 @@ import {
   listReportsToDrop,
   MAX_REPORT_COUNT,
 } from '../../../../domain/audit/auditReport';
-import type { Audit } from '../../../../domain/audit/auditSummary';
+import type { AuditRun } from '../../../../domain/audit/judgeAudit';
 import { sanitizeText } from '../../../../domain/text/sanitizeText';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSnackbar } from '../../../../hooks/useSnackbar';
@@ -12,7 +12,7 @@ import { useReportsStore } from '../../../../store/reportsStore';
 import { ReportNameDialog } from '../../../common/ReportNameDialog';
 
 interface SaveReportDialogProps {
-  audit: Audit;
+  audit: AuditRun;
   onClose(): void;
 }
 

@@ -1,0 +1,105 @@
+import { PACKAGE_NAMES } from '../../../dev/phones/apps/packageNames';
+import { runAudit } from '../audit/auditSteps';
+import { expect, test } from '../support/fixtures';
+import { openWhoCanWatch } from './watchSteps';
+
+const FLAGGED_CARD_ID = `flagged-${PACKAGE_NAMES.monitoringApp}`;
+const SERIOUS_HEADLINE = '1 app may be watching this phone';
+
+test('the audit of a watched phone shows the app first, with its reasons', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await runAudit(preview);
+
+  await expect(preview.app.getByTestId('audit-score')).toContainText(
+    SERIOUS_HEADLINE,
+  );
+  const firstResult = preview.app
+    .getByTestId(/^(flagged-com|check-|finding-)/)
+    .first();
+  await expect(firstResult).toHaveAttribute('data-testid', FLAGGED_CARD_ID);
+  await expect(firstResult).toBeInViewport();
+  await expect(firstResult).toContainText(
+    /Installed from a file.*looks like part of the system.*several of these powers/,
+  );
+  await expect(
+    preview.app
+      .getByTestId(/^check-/)
+      .filter({ hasText: PACKAGE_NAMES.monitoringApp }),
+  ).toHaveCount(0);
+});
+
+test('the page that revokes it is two taps from the audit, after a warning', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await runAudit(preview);
+
+  await preview.app.getByTestId(FLAGGED_CARD_ID).click();
+  await expect(preview.screenTitle).toHaveText('App access');
+  await expect(
+    preview.getText(/can alert whoever installed it/),
+  ).toBeInViewport();
+  await preview.app.getByTestId('revoke-screen').click();
+  await expect(preview.lastActivity).toContainText(
+    'android.settings.ACCESSIBILITY_SETTINGS',
+  );
+});
+
+test('the dashboard leads with the serious finding after a restart', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await runAudit(preview);
+  await preview.restart();
+  await expect(preview.getText(SERIOUS_HEADLINE)).toBeVisible();
+});
+
+test('the stock phone raises no new alarm', async ({ preview }) => {
+  await preview.open();
+  await runAudit(preview);
+  await expect(preview.app.getByTestId('finding-watchers')).toContainText(
+    'No app stands out',
+  );
+  await expect(preview.app.getByTestId('findings')).not.toContainText(
+    /Warn|Fail/,
+  );
+});
+
+test('a password manager and a screen reader are listed, not accused', async ({
+  preview,
+}) => {
+  await preview.open();
+  await openWhoCanWatch(preview);
+  await preview.app.getByTestId('power-screen').click();
+  await expect(preview.getButton(/VaultKey Passwords/)).toBeVisible();
+  await expect(preview.getButton(/ClearVoice Screen Reader/)).toBeVisible();
+  await expect(preview.getText(/Worth a look|Look at this first/)).toHaveCount(
+    0,
+  );
+});
+
+test('a power revoked in Android’s settings disappears on return', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await openWhoCanWatch(preview);
+  await preview.app.getByTestId(FLAGGED_CARD_ID).click();
+  await expect(preview.app.getByTestId('revoke-screen')).toBeVisible();
+
+  await preview.panel.getByLabel('Accessibility service').uncheck();
+  await expect(preview.app.getByTestId('revoke-screen')).toHaveCount(0);
+  await expect(preview.app.getByTestId('revoke-notifications')).toBeVisible();
+});
+
+test('a phone that reveals nothing shows no zero counts', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'silent' });
+  await openWhoCanWatch(preview);
+  await expect(preview.getText('The apps could not be read')).toBeVisible();
+  await expect(
+    preview.app.getByTestId(/^power-/).filter({ hasText: /\d/ }),
+  ).toHaveCount(0);
+});
