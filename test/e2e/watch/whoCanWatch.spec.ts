@@ -103,3 +103,22 @@ test('a phone that reveals nothing shows no zero counts', async ({
     preview.app.getByTestId(/^power-/).filter({ hasText: /\d/ }),
   ).toHaveCount(0);
 });
+
+test('the apps list filters by power and by install source', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await preview.openTab('Apps');
+  await preview.app
+    .getByRole('checkbox', { name: 'Read the screen 4' })
+    .click();
+  await expect(preview.getButton(/VaultKey Passwords/)).toBeVisible();
+
+  await preview.app
+    .getByRole('checkbox', { name: 'Installed from a file 1' })
+    .click();
+  await expect(
+    preview.app.getByRole('radio', { name: 'All 1', exact: true }),
+  ).toBeVisible();
+  await expect(preview.getButton(/System Update Service/)).toBeVisible();
+});
