@@ -38,6 +38,14 @@ export const SCREENS: ScreenEntry[] = [
     },
   },
   {
+    name: 'network-crowded',
+    phone: 'crowded',
+    async navigate(preview) {
+      await openNetworkScan(preview);
+      await runScanToEnd(preview);
+    },
+  },
+  {
     name: 'network-changes',
     async navigate(preview) {
       await openNetworkScan(preview);

@@ -12,9 +12,9 @@ import {
 } from '../../../i18n/networkText';
 import { spacing, type Tone } from '../../../theme';
 import { Badge } from '../Badge';
-import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
+import { ItemCard } from '../SearchableList/ItemCard';
 import { Typography } from '../Typography';
 import { WrapRow } from '../WrapRow';
 import { getEntryKey } from './hostListModel';
@@ -53,31 +53,27 @@ export const HostRow = memo(function HostRow({
   const joinDetails = (details: (string | null)[]) =>
     details.filter(detail => detail !== null && detail !== title).join(' · ');
   const hasKind = host.kind !== 'unknown';
-  const description = joinDetails([
+  const summary = joinDetails([
     hasKind ? t(`kinds.${host.kind}`) : null,
     host.name,
     host.model,
     ...listServiceNames(host.services),
   ]);
+  const iconTone = hasKind && change !== 'gone' ? 'accent' : undefined;
   const badges = listHostBadges(entry);
 
   return (
-    <Card
-      style={styles.card}
-      testID={change === 'gone' ? 'gone-host-row' : 'host-row'}
-      onPress={() => onSelect(getEntryKey(entry))}
-    >
-      <IconTile
-        name={KIND_ICONS[host.kind]}
-        tone={hasKind && change !== 'gone' ? 'accent' : undefined}
-      />
-      <View style={styles.text}>
-        <Typography variant="bodyStrong" testID="host-title">
-          {title}
-        </Typography>
-        {description !== '' && (
+    <View style={styles.row}>
+      <ItemCard
+        title={title}
+        description={trust === 'unverified' ? t('label.unverifiedTrust') : ''}
+        icon={<IconTile name={KIND_ICONS[host.kind]} tone={iconTone} />}
+        testID={change === 'gone' ? 'gone-host-row' : 'host-row'}
+        onPress={() => onSelect(getEntryKey(entry))}
+      >
+        {summary !== '' && (
           <Typography variant="caption" color="secondaryText">
-            {description}
+            {summary}
           </Typography>
         )}
         <Typography variant="code" color="secondaryText">
@@ -104,24 +100,12 @@ export const HostRow = memo(function HostRow({
             {t('label.suggestion', { label: sanitizeText(suggestedLabel) })}
           </Typography>
         )}
-        {trust === 'unverified' && (
-          <Typography variant="caption" color="warn">
-            {t('label.unverifiedTrust')}
-          </Typography>
-        )}
-      </View>
-    </Card>
+      </ItemCard>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    marginBottom: spacing.sm,
-  },
-  text: { flex: 1 },
+  row: { paddingBottom: spacing.sm },
   badges: { gap: spacing.xs, marginTop: spacing.xs },
 });
