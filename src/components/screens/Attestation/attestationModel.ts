@@ -9,6 +9,7 @@ import type {
   AttestationVerdict,
 } from '../../../domain/attestation/judgeAttestation';
 import type { CheckStatus } from '../../../domain/audit/securityCheck';
+import type { Formatter } from '../../../i18n/formatter';
 
 export const STATUS_BY_VERDICT: Record<AttestationVerdict, CheckStatus> = {
   verified: 'pass',
@@ -50,6 +51,7 @@ function formatClaim(
   { isLocked, bootState, patchMonth }: BootClaims,
   name: ClaimName,
   t: TFunction<'attestation'>,
+  formatter: Formatter,
 ): string | null {
   switch (name) {
     case 'isLocked':
@@ -58,18 +60,19 @@ function formatClaim(
     case 'bootState':
       return bootState === null ? null : t(`bootState.${bootState}`);
     case 'patchMonth':
-      return patchMonth;
+      return patchMonth === null ? null : formatter.formatMonth(patchMonth);
   }
 }
 
 export function listClaimComparisons(
   judgement: AttestationJudgement,
   t: TFunction<'attestation'>,
+  formatter: Formatter,
 ): ClaimComparison[] {
   return CLAIM_NAMES.map(name => ({
     name,
     agreement: getAgreement(judgement, name),
-    attestedText: formatClaim(judgement.attested, name, t),
-    systemText: formatClaim(judgement.system, name, t),
+    attestedText: formatClaim(judgement.attested, name, t, formatter),
+    systemText: formatClaim(judgement.system, name, t, formatter),
   }));
 }

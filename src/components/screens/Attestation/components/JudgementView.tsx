@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AttestationJudgement } from '../../../../domain/attestation/judgeAttestation';
+import { useFormatter } from '../../../../hooks/useFormatter';
 import { Badge } from '../../../common/Badge';
 import { HeroCard } from '../../../common/HeroCard';
 import { ListCard } from '../../../common/ListCard';
@@ -18,6 +19,7 @@ export function JudgementView({
   judgement: AttestationJudgement;
 }): ReactElement {
   const { t } = useTranslation(['attestation', 'common']);
+  const formatter = useFormatter();
   const { verdict, evidence } = judgement;
   const status = STATUS_BY_VERDICT[verdict];
   return (
@@ -44,7 +46,7 @@ export function JudgementView({
       </HeroCard>
       <Section label={t('comparisonTitle')}>
         <ListCard>
-          {listClaimComparisons(judgement, t).map(comparison => (
+          {listClaimComparisons(judgement, t, formatter).map(comparison => (
             <ComparisonRow key={comparison.name} comparison={comparison} />
           ))}
         </ListCard>
