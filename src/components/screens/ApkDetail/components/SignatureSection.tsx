@@ -3,20 +3,12 @@ import type { ApkSigning } from '../../../../domain/apk/signing/apkSigning';
 import type { VerificationState } from '../../../../hooks/useApkFile';
 import { useLocalization } from '../../../../hooks/useLocalization';
 import { ListCard } from '../../../common/ListCard';
-import { ListRow } from '../../../common/ListRow';
 import { Notice } from '../../../common/Notice';
 import { Section } from '../../../common/Section';
-import { StatusBadge } from '../../../common/StatusBadge';
 import { ValueRow } from '../../../common/ValueRow';
 import { createSignerRows } from '../apkRows';
 import { FingerprintComparison } from './FingerprintComparison';
-
-const STATUS_BY_VERIFICATION = {
-  pending: 'unknown',
-  notChecked: 'unknown',
-  verified: 'pass',
-  failed: 'fail',
-} as const;
+import { VerificationRow } from './VerificationRow';
 
 interface SignatureSectionProps {
   signing: ApkSigning;
@@ -45,16 +37,7 @@ export function SignatureSection({
   return (
     <Section label={t('apk:signature.title')}>
       <ListCard testID="apk-signature">
-        <ListRow
-          title={t('apk:signature.check')}
-          description={t(`apk:signature.explanation.${verification}`)}
-          trailing={
-            <StatusBadge
-              status={STATUS_BY_VERIFICATION[verification]}
-              label={t(`apk:signature.status.${verification}`)}
-            />
-          }
-        />
+        <VerificationRow verification={verification} />
         {createSignerRows(signing, isVerified, localization).map(
           (row, rowIndex) => (
             <ValueRow key={rowIndex} {...row} />
