@@ -45,7 +45,7 @@ test('headphones and phones are not listed as tags', async ({ preview }) => {
 
 test('the signal rises as the phone approaches a tag', async ({ preview }) => {
   await startScan(preview, 'watched');
-  await preview.app.getByTestId('detection-airTag').click();
+  await preview.getButton(/Apple AirTag/).click();
   const signalHero = preview.app.getByTestId('tag-signal-hero');
   await expect(signalHero).toContainText('Medium signal');
 

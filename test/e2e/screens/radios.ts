@@ -55,7 +55,7 @@ export const SCREENS: ScreenEntry[] = [
     async navigate(preview) {
       await grantRadioPermissions(preview);
       await openTagsNearby(preview);
-      await expect(preview.app.getByTestId('detection-airTag')).toBeVisible();
+      await expect(preview.getButton(/Apple AirTag/)).toBeVisible();
     },
   },
   {
@@ -64,7 +64,7 @@ export const SCREENS: ScreenEntry[] = [
     async navigate(preview) {
       await grantRadioPermissions(preview);
       await openTagsNearby(preview);
-      await preview.app.getByTestId('detection-airTag').click();
+      await preview.getButton(/Apple AirTag/).click();
       await expect(preview.app.getByTestId('tag-signal-hero')).toContainText(
         'dBm',
       );

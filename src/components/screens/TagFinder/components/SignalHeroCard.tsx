@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isSeparatedAccessory } from '../../../../domain/bluetooth/detections';
 import {
   classifySignal,
   getSignalFraction,
@@ -33,7 +34,10 @@ export function SignalHeroCard({ scan }: { scan: TagScan }): ReactElement {
   const fraction = getSignalFraction(signalDbm);
   const percentText = formatPercent(fraction * 100);
   return (
-    <HeroCard testID="tag-signal-hero">
+    <HeroCard
+      tone={scan.detections.some(isSeparatedAccessory) ? 'warn' : 'accent'}
+      testID="tag-signal-hero"
+    >
       <HeroSummary
         label={t('signalStrength')}
         headline={t(`tags.signals.${classifySignal(signalDbm)}`)}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Detection } from '../../../../domain/bluetooth/detections';
 import type { TrackerGroup } from '../../../../domain/bluetooth/trackerKinds';
-import { ListCard } from '../../../common/ListCard';
+import { useLocalization } from '../../../../hooks/useLocalization';
+import { CategoryRowsCard } from '../../../common/CategoryRowsCard';
 import { Section } from '../../../common/Section';
 import { Typography } from '../../../common/Typography';
-import { DetectionRow } from './DetectionRow';
+import { createDetectionRow } from '../detectionRow';
 
 interface DetectionSectionProps {
   group: TrackerGroup;
@@ -16,21 +16,22 @@ export function DetectionSection({
   group,
   detections,
 }: DetectionSectionProps): ReactElement | null {
-  const { t } = useTranslation('radios');
+  const localization = useLocalization();
+  const { t } = localization;
   if (detections.length === 0) return null;
   return (
     <Section
-      label={t(`tags.groups.${group}.title`)}
+      label={t(`radios:tags.groups.${group}.title`)}
       testID={`tag-group-${group}`}
     >
       <Typography variant="caption" color="secondaryText">
-        {t(`tags.groups.${group}.note`)}
+        {t(`radios:tags.groups.${group}.note`)}
       </Typography>
-      <ListCard>
-        {detections.map(detection => (
-          <DetectionRow key={detection.address} detection={detection} />
-        ))}
-      </ListCard>
+      <CategoryRowsCard
+        rows={detections.map(detection =>
+          createDetectionRow(detection, localization),
+        )}
+      />
     </Section>
   );
 }
