@@ -9,7 +9,7 @@ export function TagScanButton({
   restriction,
   restartScan,
   stopScan,
-}: TagScanController): ReactElement {
+}: TagScanController): ReactElement | null {
   const { t } = useTranslation(['radios', 'common']);
   if (isScanActive(scan) && !restriction) {
     return (
@@ -21,12 +21,13 @@ export function TagScanButton({
       />
     );
   }
-  const isRetry = Boolean(restriction) || scan.status === 'failed';
+  // TagScanNotice shows Retry beside the cause of a failure.
+  if (scan.status === 'failed' && !restriction) return null;
   return (
     <CapsuleButton
       variant={restriction ? 'outlined' : 'filled'}
       icon="rotate"
-      label={t(isRetry ? 'common:retry' : 'tags.scanAgain')}
+      label={t(restriction ? 'common:retry' : 'tags.scanAgain')}
       disabled={restriction === 'noLowEnergy'}
       onPress={restartScan}
     />

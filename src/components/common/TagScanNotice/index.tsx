@@ -8,8 +8,9 @@ import { RestrictionNotice } from './RestrictionNotice';
 export function TagScanNotice({
   scan,
   restriction,
+  restartScan,
 }: TagScanController): ReactElement | null {
-  const { t } = useTranslation('radios');
+  const { t } = useTranslation(['radios', 'common']);
   if (restriction) {
     // The key resets the "blocked" state when another permission is required.
     return <RestrictionNotice key={restriction} restriction={restriction} />;
@@ -23,6 +24,7 @@ export function TagScanNotice({
         icon="triangle-exclamation"
         tone="warn"
         message={t('tags.failed')}
+        action={{ label: t('common:retry'), onPress: restartScan }}
       />
     );
   }
