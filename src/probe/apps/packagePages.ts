@@ -1,4 +1,4 @@
-import { from, mergeMap, type Observable, bufferCount } from 'rxjs';
+import { from, map, mergeMap, type Observable, bufferCount } from 'rxjs';
 import {
   createAppDetails,
   createAppLabel,
@@ -74,15 +74,15 @@ export const SIZE_PAGES: PageKind<z.infer<typeof sizePageSchema>> = {
   },
 };
 
-/** Reads one kind of fact for `apps`, emitting each page's updates. */
-export function readPages<Page>(
+/** Calls `method` for `apps` in pages, emitting each response with its apps. */
+export function readPageFacts<Page, App extends { packageName: string }>(
   reader: FactReader,
-  { method, schema, createFields }: PageKind<Page>,
-  apps: readonly ListedApp[],
-): Observable<AppUpdate[]> {
+  { method, schema }: Pick<PageKind<Page>, 'method' | 'schema'>,
+  apps: readonly App[],
+): Observable<{ pageApps: App[]; page: Fact<Page> }> {
   let consecutiveTimeoutCount = 0;
 
-  async function readPage(pageApps: ListedApp[]): Promise<Fact<Page>> {
+  async function readPage(pageApps: App[]): Promise<Fact<Page>> {
     // Further calls would only queue behind the blocked Android threads.
     if (consecutiveTimeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) {
       return { missing: 'timeout' };
@@ -100,12 +100,25 @@ export function readPages<Page>(
 
   return from(apps).pipe(
     bufferCount(PAGE_SIZE),
-    mergeMap(async pageApps => {
-      const page = await readPage(pageApps);
-      return pageApps.map(app => ({
+    mergeMap(
+      async pageApps => ({ pageApps, page: await readPage(pageApps) }),
+      CONCURRENT_PAGE_COUNT,
+    ),
+  );
+}
+
+/** Reads one kind of fact for `apps`, emitting each page's updates. */
+export function readPages<Page>(
+  reader: FactReader,
+  pageKind: PageKind<Page>,
+  apps: readonly ListedApp[],
+): Observable<AppUpdate[]> {
+  return readPageFacts(reader, pageKind, apps).pipe(
+    map(({ pageApps, page }) =>
+      pageApps.map(app => ({
         packageName: app.packageName,
-        fields: createFields(app, page),
-      }));
-    }, CONCURRENT_PAGE_COUNT),
+        fields: pageKind.createFields(app, page),
+      })),
+    ),
   );
 }
