@@ -5,6 +5,7 @@ import { ApkControls } from './ApkControls';
 import { AppsControls } from './AppsControls';
 import { AttestationControls } from './AttestationControls';
 import { AuditControls } from './AuditControls';
+import { CaptureControls } from './CaptureControls';
 import { HardwareControls } from './HardwareControls';
 import { NetworkControls } from './NetworkControls';
 import { PermissionControls } from './PermissionControls';
@@ -18,6 +19,7 @@ export function Panel({ phone }: { phone: SimulatedPhone }): ReactElement {
     <>
       <PhoneControls phone={phone} />
       <ActivityLog phone={phone} />
+      <CaptureControls phone={phone} />
       <AppsControls phone={phone} />
       <AuditControls phone={phone} />
       <WatchControls phone={phone} />

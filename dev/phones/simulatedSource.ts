@@ -4,6 +4,7 @@ import { createApkSource } from './apk/apkSource';
 import { createAppsSource } from './apps/appsSource';
 import { createAttestationSource } from './attestation/attestationSource';
 import { createAuditSource } from './audit/auditSource';
+import { replayCall } from './capture/replayCall';
 import { createHardwareSource } from './hardware/hardwareSource';
 import { createNetworkSource } from './network/networkSource';
 import { createRadiosSource } from './radios/radiosSource';
@@ -20,16 +21,33 @@ const METHODS_ANSWERED_BY_DUMP: readonly SourceMethod[] = [
   'readSystemProperties',
 ];
 
+// A picked APK or indicator list can be checked against a replayed phone.
+const PICKED_FILE_METHODS: readonly SourceMethod[] = [
+  'openFile',
+  'readFileRange',
+  'copyFileToCache',
+  'inflateRangeToCache',
+  'openDirectory',
+  'readDirectoryEntries',
+  'closeHandle',
+];
+
 /** Returns the response that replaces the normal one of `method`, if any. */
 function findOverride(
   phone: SimulatedPhone,
   method: SourceMethod,
   methodIndex: number,
+  args: unknown[],
 ): FactJson | null {
-  const { faults, getpropDump } = phone.system.getState();
+  const { faults, capture, getpropDump } = phone.system.getState();
   const fault = faults[method];
   if (fault !== undefined) return respondWithFault(fault, method);
   if (method === 'startSettingsActivity') return null;
+  if (capture !== null) {
+    return PICKED_FILE_METHODS.includes(method)
+      ? null
+      : replayCall(capture.facts, method, args);
+  }
   if (getpropDump !== null) {
     return METHODS_ANSWERED_BY_DUMP.includes(method)
       ? null
@@ -65,7 +83,7 @@ export function createSimulatedSource(
     (...args: unknown[]) => {
       onCall?.(method);
       return (
-        findOverride(phone, method, methodIndex) ??
+        findOverride(phone, method, methodIndex, args) ??
         Reflect.apply(source[method], source, args)
       );
     },

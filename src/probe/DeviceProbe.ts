@@ -5,6 +5,7 @@ import {
   createAttestationProbe,
 } from './attestation/attestationProbe';
 import { type AuditProbe, createAuditProbe } from './audit/auditProbe';
+import { type CaptureProbe, createCaptureProbe } from './capture/captureProbe';
 import {
   type HardwareProbe,
   createHardwareProbe,
@@ -25,6 +26,7 @@ export type DeviceProbe = ApkProbe &
   AppsProbe &
   AttestationProbe &
   AuditProbe &
+  CaptureProbe &
   HardwareProbe &
   NetworkProbe &
   RadiosProbe &
@@ -39,6 +41,7 @@ export function createDeviceProbe(source: FactSource): DeviceProbe {
     ...createAppsProbe(context),
     ...createAttestationProbe(context),
     ...createAuditProbe(context),
+    ...createCaptureProbe(context),
     ...createHardwareProbe(context),
     ...createNetworkProbe(context),
     ...createRadiosProbe(context),

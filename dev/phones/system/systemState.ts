@@ -1,3 +1,4 @@
+import type { Capture } from '../../../src/domain/capture/capture';
 import type { SourceMethod } from '../../../src/probe/FactSource';
 import type { RuntimePermission } from '../../../src/services/types';
 import type { FaultKind } from '../faults';
@@ -20,6 +21,8 @@ export interface SystemState {
   properties: PropertyValues;
   /** While set, every fact that the dump does not hold is absent. */
   getpropDump: string | null;
+  /** While set, it replaces the profile and `getpropDump`. */
+  capture: Capture | null;
   permissions: Record<RuntimePermission, PermissionState>;
   isForeground: boolean;
   isStorageFull: boolean;
@@ -37,6 +40,7 @@ export function createSystemState(profile: PhoneProfile): SystemState {
   return {
     properties: createProperties(profile),
     getpropDump: null,
+    capture: null,
     permissions: {
       'android.permission.ACCESS_COARSE_LOCATION': initialState,
       'android.permission.ACCESS_FINE_LOCATION': initialState,

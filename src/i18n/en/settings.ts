@@ -38,6 +38,19 @@ export const settings = {
     available: 'Writes errors to a local log. Nothing is sent.',
     unavailable: 'This version records nothing.',
   },
+  capture: {
+    title: 'Share a diagnostic capture',
+    description: 'A file that lets a developer reproduce a wrong answer',
+    contents:
+      'The file holds what Android told Sonda about this phone: model, system version, hardware, connections and security settings. You choose who gets it.',
+    omissions:
+      'It holds no serial numbers, addresses or accounts, and no names of networks, carriers or paired devices.',
+    includeApps: 'Include the app list',
+    includeAppsDescription:
+      'Every installed app, with its permissions, size and install dates. Several security checks need it.',
+    preparing: 'Reading this phone…',
+    preparingHint: 'Leaving this screen cancels the capture.',
+  },
   deleteAll: {
     title: 'Delete all saved data',
     description: 'Reports, scans, labels and settings',

@@ -42,6 +42,20 @@ export const settings: Translation<typeof english> = {
     available: 'Anota los errores en un registro local. No se envía nada.',
     unavailable: 'Esta versión no registra nada.',
   },
+  capture: {
+    title: 'Compartir captura de diagnóstico',
+    description:
+      'Un archivo para que un desarrollador reproduzca un resultado erróneo',
+    contents:
+      'El archivo contiene lo que Android le dijo a Sonda sobre este teléfono: modelo, versión del sistema, hardware, conexiones y ajustes de seguridad. Tú eliges quién lo recibe.',
+    omissions:
+      'No contiene números de serie, direcciones ni cuentas, ni nombres de redes, operadores o dispositivos vinculados.',
+    includeApps: 'Incluir la lista de apps',
+    includeAppsDescription:
+      'Todas las apps instaladas, con sus permisos, tamaño y fechas de instalación. Varias pruebas de seguridad la necesitan.',
+    preparing: 'Leyendo este teléfono…',
+    preparingHint: 'Si sales de esta pantalla, se cancela la captura.',
+  },
   deleteAll: {
     title: 'Eliminar todos los datos guardados',
     description: 'Informes, escaneos, etiquetas y ajustes',

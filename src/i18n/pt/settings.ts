@@ -41,6 +41,20 @@ export const settings: Translation<typeof english> = {
     available: 'Grava os erros em um registro local. Nada é enviado.',
     unavailable: 'Esta versão não registra nada.',
   },
+  capture: {
+    title: 'Enviar captura de diagnóstico',
+    description:
+      'Um arquivo para um programador reproduzir um resultado errado',
+    contents:
+      'O arquivo contém o que o Android informou ao Sonda sobre este celular: modelo, versão do sistema, hardware, conexões e ajustes de segurança. Você escolhe quem o recebe.',
+    omissions:
+      'Ele não contém números de série, endereços nem contas, nem nomes de redes, operadoras ou dispositivos pareados.',
+    includeApps: 'Incluir a lista de apps',
+    includeAppsDescription:
+      'Todos os apps instalados, com permissões, tamanho e datas de instalação. Várias verificações de segurança precisam dela.',
+    preparing: 'Lendo este celular…',
+    preparingHint: 'Sair desta tela cancela a captura.',
+  },
   deleteAll: {
     title: 'Excluir todos os dados salvos',
     description: 'Relatórios, varreduras, rótulos e ajustes',

@@ -8,6 +8,7 @@ import { ListRow } from '../../common/ListRow';
 import { ScreenLayout } from '../../common/ScreenLayout';
 import { Section } from '../../common/Section';
 import { AccentChoice } from './components/AccentChoice';
+import { CaptureRow } from './components/CaptureRow';
 import { CardOrderSection } from './components/CardOrderSection';
 import { CrashReportingRow } from './components/CrashReportingRow';
 import { DeleteAllRow } from './components/DeleteAllRow';
@@ -42,6 +43,7 @@ export default function SettingsScreen(): ReactElement {
       <Section label={t('sections.data')}>
         <ListCard>
           <CrashReportingRow />
+          <CaptureRow />
           <DeleteAllRow />
         </ListCard>
       </Section>
