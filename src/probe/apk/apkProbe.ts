@@ -16,6 +16,9 @@ import type { InstallOutcome } from './apkHandover';
 import type { ApkListing } from './ApkListing';
 import { readInstallTarget } from './installTarget';
 
+// Kotlin reports a file once, after asking its provider for the name.
+const INCOMING_FILE_TIMEOUT_MS = 20_000;
+
 export interface ApkProbe {
   parseApk(uri: string, options?: ParseOptions): Promise<ApkResult<ApkFile>>;
   summarizeApk(
@@ -76,6 +79,7 @@ export function createApkProbe({ reader }: ProbeContext): ApkProbe {
       const file = await reader.runCommand({
         method: 'takeIncomingFile',
         schema: incomingFileSchema,
+        timeoutMs: INCOMING_FILE_TIMEOUT_MS,
       });
       return getValueOrNull(file);
     },
