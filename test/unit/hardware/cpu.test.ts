@@ -117,4 +117,14 @@ describe('SoC', () => {
 
     expect((await probe.getCpu()).soc.model).toBe('holi');
   });
+
+  test('names no family for a platform that several chips report', async () => {
+    const { phone, probe } = createTestPhone();
+    phone.system.setState({ getpropDump: '[ro.board.platform]: [sdm660]' });
+
+    expect((await probe.getCpu()).soc).toMatchObject({
+      model: 'sdm660',
+      familyName: null,
+    });
+  });
 });

@@ -17,12 +17,11 @@ const MANUFACTURER_NAMES = new Map([
   ['HISILICON', 'HiSilicon'],
 ]);
 
-// Codes that are sold under unrelated names (SM6375, MT6833) are left out.
+// Codes that are sold under unrelated names (SM6375, MT6833) are left out, as
+// are platforms that other chips report (SDM660 on a Snapdragon 636).
 const FAMILY_NAMES_BY_CODE = new Map([
   ['MSM8996', 'Snapdragon 820/821'],
   ['MSM8998', 'Snapdragon 835'],
-  ['SDM660', 'Snapdragon 660'],
-  ['SDM710', 'Snapdragon 710'],
   ['SDM845', 'Snapdragon 845'],
   ['SM7450', 'Snapdragon 7 Gen 1'],
   ['SM7475', 'Snapdragon 7+ Gen 2'],
@@ -46,7 +45,7 @@ const FAMILY_NAMES_BY_CODE = new Map([
   ['S5E8845', 'Exynos 1480'],
   ['S5E8855', 'Exynos 1580'],
   ['S5E9925', 'Exynos 2200'],
-  ['S5E9945', 'Exynos 2400'],
+  ['S5E9945', 'Exynos 2400/2400e'],
 ]);
 
 function findSocModel(
