@@ -56,6 +56,20 @@ function calculateRatio(first: number, second: number): number {
   return Math.max(first, second) / Math.min(first, second);
 }
 
+function isPortrait({ widthPx, heightPx }: Resolution): boolean {
+  return widthPx < heightPx;
+}
+
+/** Returns the rendered size in the orientation of the display mode. */
+function getLogicalSize(display: RawDisplay): Resolution | null {
+  const mode = getValueOrNull(display.mode);
+  const size = getValueOrNull(display.logicalSize);
+  if (mode === null || size === null) return size;
+  return isPortrait(size) === isPortrait(mode)
+    ? size
+    : { widthPx: size.heightPx, heightPx: size.widthPx };
+}
+
 /** Returns null for the placeholder `xdpi` and `ydpi` of some vendors. */
 function calculatePhysicalSize(display: RawDisplay): PhysicalSize | null {
   const mode = getValueOrNull(display.mode);
@@ -65,6 +79,9 @@ function calculatePhysicalSize(display: RawDisplay): PhysicalSize | null {
   if (!mode || !xDpi || !yDpi || !defaultDpi) return null;
   if (calculateRatio(xDpi, yDpi) > MAX_AXIS_DPI_RATIO) return null;
   if (calculateRatio(xDpi, defaultDpi) > MAX_DENSITY_DPI_RATIO) return null;
+  // Under a resolution override, `xdpi` may count rendered or panel pixels.
+  const logicalSize = getLogicalSize(display);
+  if (logicalSize !== null && logicalSize.widthPx !== mode.widthPx) return null;
   const widthInches = mode.widthPx / xDpi;
   const heightInches = mode.heightPx / yDpi;
   const diagonalInches = Math.hypot(widthInches, heightInches);
@@ -104,6 +121,7 @@ function listHdrFormats(hdrTypes: readonly number[]): string[] {
 export function createDisplay(display: RawDisplay): Display {
   const mode = getValueOrNull(display.mode);
   const modes = getValueOrNull(display.supportedModes);
+  const logicalSize = getLogicalSize(display);
   const dpi = getValueOrNull(display.densityDpi);
   const hdrTypes = getValueOrNull(display.hdrTypes);
   const hdrFormats = hdrTypes && listHdrFormats(hdrTypes);
@@ -117,11 +135,11 @@ export function createDisplay(display: RawDisplay): Display {
     dpi,
     defaultDpi: getValueOrNull(display.defaultDensityDpi),
     sizeDp:
-      mode === null || dpi === null
+      logicalSize === null || dpi === null
         ? null
         : {
-            width: (mode.widthPx * BASELINE_DPI) / dpi,
-            height: (mode.heightPx * BASELINE_DPI) / dpi,
+            width: (logicalSize.widthPx * BASELINE_DPI) / dpi,
+            height: (logicalSize.heightPx * BASELINE_DPI) / dpi,
           },
     refreshHz: mode && Math.round(mode.refreshHz),
     supportedRefreshRatesHz: modes && listRefreshRates(modes),

@@ -29,6 +29,8 @@ const MIB = 1024 * KIB;
 const GIB = 1024 * MIB;
 const MB = 1e6;
 const GB = 1e9;
+/** 3, 6 and 12 GB are this fraction of the next power of two. */
+const MIN_USABLE_FRACTION = 0.75;
 
 // Android rounds the retail size to decimal units on most phones, although the
 // chips are binary: both 8e9 and 8 GiB mean "8 GB".
@@ -36,6 +38,19 @@ function normalizeAdvertisedSize(advertisedB: Fact<number>): number | null {
   const sizeB = getValueOrNull(advertisedB);
   if (sizeB === null || sizeB % MIB === 0) return sizeB;
   return sizeB < GB ? (sizeB / MB) * MIB : (sizeB / GB) * GIB;
+}
+
+/**
+ * Returns null if the usable size contradicts the advertised size. Without a
+ * size from the firmware, Android rounds up to a power of two: 12 GB becomes 16.
+ */
+function findAdvertisedSize(info: RawMemoryInfo): number | null {
+  const advertisedB = normalizeAdvertisedSize(info.advertisedB);
+  const usableB = getValueOrNull(info.totalB);
+  if (advertisedB === null || usableB === null) return null;
+  const isPlausible =
+    usableB > MIN_USABLE_FRACTION * advertisedB && usableB <= advertisedB;
+  return isPlausible ? advertisedB : null;
 }
 
 function findMeminfoBytes(meminfo: Fact<string>, key: string): number | null {
@@ -63,7 +78,7 @@ export function createMemory(
   const swapFreeB = findMeminfoBytes(details.meminfo, 'SwapFree');
   return {
     usage: createMemoryUsage(info),
-    advertisedB: normalizeAdvertisedSize(info.advertisedB),
+    advertisedB: findAdvertisedSize(info),
     usableB: getValueOrNull(info.totalB),
     availableB: getValueOrNull(info.availableB),
     freeB: findMeminfoBytes(details.meminfo, 'MemFree'),

@@ -73,6 +73,37 @@ describe('display', () => {
     expect(display.physicalSize).toBeNull();
   });
 
+  test.each([
+    ['portrait', { widthPx: 720, heightPx: 1600 }],
+    ['landscape', { widthPx: 1600, heightPx: 720 }],
+  ])('the layout size follows a resolution override in %s', (_, size) => {
+    const display = createDisplay({
+      ...PIXEL_8.display,
+      logicalSize: createFact(size),
+      densityDpi: createFact(320),
+    });
+
+    expect(display.sizeDp).toEqual({ width: 360, height: 800 });
+  });
+
+  test('gives no physical size under a resolution override', () => {
+    const display = createDisplay({
+      ...PIXEL_8.display,
+      logicalSize: createFact({ widthPx: 720, heightPx: 1600 }),
+    });
+
+    expect(display.physicalSize).toBeNull();
+  });
+
+  test('keeps the physical size in landscape', () => {
+    const display = createDisplay({
+      ...PIXEL_8.display,
+      logicalSize: createFact({ widthPx: 2400, heightPx: 1080 }),
+    });
+
+    expect(display.physicalSize?.diagonalInches).toBeCloseTo(6.13);
+  });
+
   test('lists each refresh rate once, rounded', () => {
     expect(
       createDisplay(ONEPLUS_9_PRO.display).supportedRefreshRatesHz,

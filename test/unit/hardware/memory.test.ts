@@ -20,13 +20,31 @@ test.each([
   [12e9, 12],
   [512e6, 0.5],
 ])('an advertised size of %d is %d GiB', (advertisedB, expectedGib) => {
+  const totalB = createFact(0.9 * expectedGib * GIB);
   const memory = createMemory(
-    { ...INFO, advertisedB: createFact(advertisedB) },
+    { ...INFO, totalB, advertisedB: createFact(advertisedB) },
     DETAILS,
   );
 
   expect(memory.advertisedB).toBe(expectedGib * GIB);
 });
+
+test.each([
+  [16e9, 11.3],
+  [8e9, 5.5],
+  [4e9, 7.4],
+])(
+  'an advertised size of %d is withheld when %d GiB is usable',
+  (advertisedB, usableGib) => {
+    const totalB = createFact(usableGib * GIB);
+    const memory = createMemory(
+      { ...INFO, totalB, advertisedB: createFact(advertisedB) },
+      DETAILS,
+    );
+
+    expect(memory.advertisedB).toBeNull();
+  },
+);
 
 test('SwapCached is not taken for Cached', () => {
   const meminfo = createFact('SwapCached:   7 kB\nCached:  100 kB');

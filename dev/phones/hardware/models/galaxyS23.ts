@@ -69,6 +69,7 @@ export const GALAXY_S23: HardwareModel = {
     supportedModes: createFact(
       [120.00001, 96, 60, 48].map(refreshHz => ({ ...RESOLUTION, refreshHz })),
     ),
+    logicalSize: createFact(RESOLUTION),
     densityDpi: createFact(450),
     defaultDensityDpi: createFact(480),
     xDpi: createFact(422.03),

@@ -86,6 +86,7 @@ export const ONEPLUS_9_PRO: HardwareModel = {
       { ...FULL_HD, refreshHz: 60.000004 },
       { ...FULL_HD, refreshHz: 120.00001 },
     ]),
+    logicalSize: createFact(QUAD_HD),
     densityDpi: createFact(560),
     defaultDensityDpi: createFact(560),
     xDpi: createFact(160),

@@ -67,6 +67,7 @@ export const PIXEL_8: HardwareModel = {
       { ...RESOLUTION, refreshHz: 60.000004 },
       { ...RESOLUTION, refreshHz: 120.00001 },
     ]),
+    logicalSize: createFact(RESOLUTION),
     densityDpi: createFact(420),
     defaultDensityDpi: createFact(420),
     xDpi: createFact(428.625),

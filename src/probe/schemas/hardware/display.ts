@@ -2,15 +2,18 @@ import { z } from 'zod';
 import { defineFact } from '../defineFact';
 import { booleanFact, integerFact, positiveFact } from './fields';
 
-const modeSchema = z.object({
+const sizeSchema = z.object({
   widthPx: z.int().positive(),
   heightPx: z.int().positive(),
-  refreshHz: z.number().positive(),
 });
+
+const modeSchema = sizeSchema.extend({ refreshHz: z.number().positive() });
 
 export const displaySchema = z.object({
   mode: defineFact(modeSchema),
   supportedModes: defineFact(z.array(modeSchema).min(1)),
+  /** The size that Android renders, in the current rotation. */
+  logicalSize: defineFact(sizeSchema),
   densityDpi: positiveFact,
   defaultDensityDpi: positiveFact,
   xDpi: positiveFact,
