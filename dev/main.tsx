@@ -28,9 +28,8 @@ const source = createSimulatedSource(phone, method => {
 });
 window.sondaPreview = { phone, callCounts };
 
-const services: Services = {
+const services: Omit<Services, 'probe'> = {
   ...createSimulatedServices(phone),
-  probe: createDeviceProbe(source),
   storage: createBrowserStorage(phone),
   picker: createBrowserPicker(phone),
   crashReporter: createFileCrashReporter(),
@@ -43,7 +42,24 @@ const services: Services = {
   getSystemLocale: () => navigator.language,
 };
 
-createRoot(document.getElementById('root')!).render(
-  <App services={services} />,
-);
+const appRoot = createRoot(document.getElementById('root')!);
+let launchCount = 0;
+
+function launchApp(): void {
+  launchCount += 1;
+  const probe = createDeviceProbe(source);
+  appRoot.render(<App key={launchCount} services={{ ...services, probe }} />);
+}
+
+launchApp();
+// A dump or a capture is another phone, so no cached fact may carry over.
+phone.system.subscribe((state, previousState) => {
+  if (
+    state.capture !== previousState.capture ||
+    state.getpropDump !== previousState.getpropDump
+  ) {
+    launchApp();
+  }
+});
+
 createRoot(document.getElementById('panel')!).render(<Panel phone={phone} />);

@@ -29,7 +29,7 @@ export function AuditControls({
   );
 
   function setDump(getpropDump: string | null): void {
-    changeAndroidSetting(phone, () => phone.system.setState({ getpropDump }));
+    phone.system.setState({ getpropDump });
   }
 
   async function loadDump(file: File): Promise<void> {
