@@ -1,4 +1,4 @@
-import { distinctUntilChanged, Observable } from 'rxjs';
+import { distinctUntilChanged, NEVER, Observable } from 'rxjs';
 import packageJson from '../../package.json';
 import type {
   PermissionResult,
@@ -46,6 +46,7 @@ export function createSimulatedServices(
         subscriber.next(state.isForeground),
       );
     }).pipe(distinctUntilChanged()),
+    backPress$: NEVER,
     async requestPermissions(permissions) {
       logActivity(phone, {
         title: 'Requested permission',

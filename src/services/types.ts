@@ -63,6 +63,8 @@ export interface Services {
   crashReporter: CrashReporter | null;
   /** Emits the current state on subscription, then each change. */
   isForeground$: Observable<boolean>;
+  /** While subscribed to, emits each press of Back, which then leaves no screen. */
+  backPress$: Observable<void>;
   uncaughtError$: Observable<unknown>;
   /** Returns a BCP 47 tag, such as `pt-BR`. */
   getSystemLocale(): string;
@@ -73,7 +75,7 @@ export interface Services {
   shareText(content: SharedText): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
   copyText(text: string): void;
-  /** Deletes the app's cache directory and releases its document grants. */
+  /** Deletes the app's cache directory. */
   clearCachedFiles(): Promise<void>;
   /** Applies `themeMode` to the parts of the window that Android draws. */
   setNativeThemeMode(themeMode: 'system' | 'light' | 'dark'): void;

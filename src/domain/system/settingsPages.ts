@@ -30,11 +30,8 @@ const INTENTS_BY_PAGE = {
   deviceInfo: createIntents('DEVICE_INFO_SETTINGS'),
   keyboards: createIntents('INPUT_METHOD_SETTINGS'),
   location: createIntents('LOCATION_SOURCE_SETTINGS'),
-  management: [
-    ...createIntents('ENTERPRISE_PRIVACY_SETTINGS'),
-    ...DEVICE_ADMIN_INTENTS,
-    ...createIntents('SYNC_SETTINGS'),
-  ],
+  // ENTERPRISE_PRIVACY_SETTINGS is omitted: it serves only a device owner.
+  management: [...DEVICE_ADMIN_INTENTS, ...createIntents('SYNC_SETTINGS')],
   notificationAccess: createIntents('ACTION_NOTIFICATION_LISTENER_SETTINGS'),
   overlay: createIntents('action.MANAGE_OVERLAY_PERMISSION'),
   security: createIntents('SECURITY_SETTINGS'),
