@@ -1,4 +1,7 @@
-import { keepApkPath } from '../../../domain/capture/textFilters';
+import {
+  keepApkPath,
+  keepBuildText,
+} from '../../../domain/capture/textFilters';
 import {
   keepFact,
   keepFields,
@@ -14,7 +17,7 @@ import type { AllowList } from './AllowList';
 
 const keepPackage = keepFields({
   packageName: keepText,
-  versionName: keepText,
+  versionName: keepBuildText,
   versionCode: keepScalar,
   firstInstallTime: keepScalar,
   lastUpdateTime: keepScalar,
