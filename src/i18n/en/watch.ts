@@ -16,6 +16,8 @@ export const watch = {
   },
   powersLabel: 'Apps that can',
   tile: {
+    flagged: '{{flaggedCount}} worth a look',
+    typingNote: 'Apps that read the screen can too',
     systemApps_one: '{{count}} is a system app',
     systemApps_other: '{{count}} are system apps',
     incomplete: 'May be incomplete',
@@ -109,7 +111,7 @@ export const watch = {
     unknownSource: 'Not installed by a store that Sonda knows',
     noIcon: 'It has no icon',
     imitatesSystem: 'Its name looks like part of the system, but it is not',
-    severalPowers: 'It has several of these powers together',
+    severalPowers: 'It has several sensitive powers together',
   },
   match: {
     both: 'Strong match: its signing certificate and package name are listed under {{families}}.',
@@ -128,7 +130,7 @@ export const watch = {
     title: 'App access',
     installedOn: 'Installed {{date}}',
     grantsLabel: 'What it can do now',
-    grantsHint: 'Each row opens the Android page where it can be turned off.',
+    grantsHint: 'Each row opens its page in Android’s settings.',
     none: 'It has none of the powers that Sonda looks for.',
     incomplete: 'Some of its access could not be read, so it may have more.',
     admin: 'It is a device admin',
@@ -168,7 +170,7 @@ export const watch = {
     notAdded: 'No list added yet',
     missingTitle: 'No stalkerware list yet',
     missingMessage:
-      'Without the list, Sonda cannot recognise known stalkerware. Sonda never goes online, so you add the list as a file.',
+      'Without the list, Sonda cannot recognise known stalkerware. Sonda downloads nothing, so you add the list as a file.',
     instructionsLabel: 'Getting the list',
     instructions:
       'Download the raw file ioc.yaml from the address below, then import it here. If this phone may be watched, download it on another device and copy it over.',
@@ -197,7 +199,7 @@ export const watch = {
       'Stalkerware indicators by Echap and contributors, under CC BY 4.0. Sonda keeps only names, types, packages and certificates.',
     license: 'Licence',
     caveat:
-      'The list holds only stalkerware that is already known, so no match does not mean that nobody is watching. It also holds some apps that people use openly.',
+      'The list holds only stalkerware that is already known, so finding none does not mean that nobody is watching. It also holds some apps that people use openly.',
     invalidBundle:
       'The list that came with this copy of Sonda could not be read.',
     shorterQuestion: 'Use a shorter list?',

@@ -19,6 +19,8 @@ export const watch: Translation<typeof english> = {
   },
   powersLabel: 'Apps que pueden',
   tile: {
+    flagged: '{{flaggedCount}} por revisar',
+    typingNote: 'También las que leen la pantalla',
     systemApps_one: '{{count}} es del sistema',
     systemApps_other: '{{count}} son del sistema',
     incomplete: 'Pueden faltar apps',
@@ -112,7 +114,7 @@ export const watch: Translation<typeof english> = {
     unknownSource: 'No la instaló una tienda que Sonda conozca',
     noIcon: 'No tiene icono',
     imitatesSystem: 'Por su nombre parece del sistema, pero no lo es',
-    severalPowers: 'Reúne varios de estos poderes',
+    severalPowers: 'Reúne varios poderes sensibles',
   },
   match: {
     both: 'Coincidencia fuerte: su certificado de firma y su nombre de paquete figuran como {{families}}.',
@@ -132,7 +134,7 @@ export const watch: Translation<typeof english> = {
     title: 'Acceso de la app',
     installedOn: 'Instalada el {{date}}',
     grantsLabel: 'Qué puede hacer ahora',
-    grantsHint: 'Cada fila abre la página de Android donde se desactiva.',
+    grantsHint: 'Cada fila abre su página en los ajustes de Android.',
     none: 'No tiene ninguno de los poderes que Sonda busca.',
     incomplete: 'No se pudo leer parte de su acceso, así que puede tener más.',
     admin: 'Es una app de administración',
@@ -172,7 +174,7 @@ export const watch: Translation<typeof english> = {
     notAdded: 'Aún no hay lista',
     missingTitle: 'Aún no hay lista de software espía',
     missingMessage:
-      'Sin la lista, Sonda no puede reconocer el software espía conocido. Sonda nunca se conecta a internet, así que la lista se añade como archivo.',
+      'Sin la lista, Sonda no puede reconocer el software espía conocido. Sonda no descarga nada, así que la lista se añade como archivo.',
     instructionsLabel: 'Cómo obtener la lista',
     instructions:
       'Descarga el archivo original ioc.yaml de la dirección de abajo e impórtalo aquí. Si este teléfono puede estar vigilado, descárgalo en otro dispositivo y cópialo.',

@@ -19,6 +19,8 @@ export const watch: Translation<typeof english> = {
   },
   powersLabel: 'Apps que podem',
   tile: {
+    flagged: '{{flaggedCount}} a conferir',
+    typingNote: 'Os que leem a tela também',
     systemApps_one: '{{count}} é do sistema',
     systemApps_other: '{{count}} são do sistema',
     incomplete: 'Podem faltar apps',
@@ -112,7 +114,7 @@ export const watch: Translation<typeof english> = {
     unknownSource: 'Não foi instalado por uma loja que o Sonda conheça',
     noIcon: 'Não tem ícone',
     imitatesSystem: 'Pelo nome parece ser do sistema, mas não é',
-    severalPowers: 'Reúne vários destes poderes',
+    severalPowers: 'Reúne vários poderes sensíveis',
   },
   match: {
     both: 'Indício forte: o certificado de assinatura e o nome do pacote constam como {{families}}.',
@@ -132,7 +134,7 @@ export const watch: Translation<typeof english> = {
     title: 'Acesso do app',
     installedOn: 'Instalado em {{date}}',
     grantsLabel: 'O que ele pode fazer agora',
-    grantsHint: 'Cada linha abre a página do Android onde isso é desativado.',
+    grantsHint: 'Cada linha abre sua página nas configurações do Android.',
     none: 'Ele não tem nenhum dos poderes que o Sonda procura.',
     incomplete: 'Parte do acesso não pôde ser lida, então ele pode ter mais.',
     admin: 'É um app de administração',
@@ -172,7 +174,7 @@ export const watch: Translation<typeof english> = {
     notAdded: 'Ainda sem lista',
     missingTitle: 'Ainda sem lista de apps espiões',
     missingMessage:
-      'Sem a lista, o Sonda não reconhece os apps espiões conhecidos. O Sonda nunca acessa a internet, então você adiciona a lista como arquivo.',
+      'Sem a lista, o Sonda não reconhece os apps espiões conhecidos. O Sonda não baixa nada, então você adiciona a lista como arquivo.',
     instructionsLabel: 'Como obter a lista',
     instructions:
       'Baixe o arquivo original ioc.yaml no endereço abaixo e importe-o aqui. Se este celular pode estar sendo vigiado, baixe em outro aparelho e copie para cá.',

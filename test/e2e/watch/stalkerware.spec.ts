@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { buildApk, DEFAULT_CERTIFICATE } from '../../support/apk/apkBuilder';
 import {
   LISTED_SHA1,
@@ -30,13 +31,11 @@ test('a certificate on the bundled list leads the audit', async ({
   preview,
 }) => {
   await preview.open({ phone: 'watched' });
-  await preview.panel
-    .getByLabel('Bundle an ioc.yaml')
-    .setInputFiles({
-      name: 'ioc.yaml',
-      mimeType: 'application/yaml',
-      buffer: Buffer.from(SAMPLE_YAML),
-    });
+  await preview.panel.getByLabel('Bundle an ioc.yaml').setInputFiles({
+    name: 'ioc.yaml',
+    mimeType: 'application/yaml',
+    buffer: Buffer.from(SAMPLE_YAML),
+  });
   await preview.panel.getByLabel('Signer SHA-1').fill(LISTED_SHA1);
   await runAudit(preview);
   await expect(preview.app.getByTestId('audit-score')).toContainText(
@@ -97,7 +96,10 @@ test('a picked APK is matched by its certificate', async ({ preview }) => {
   await preview.open();
   await importList(
     preview,
-    SAMPLE_YAML.replace(LISTED_SHA1.toUpperCase(), DEFAULT_CERTIFICATE.sha1),
+    SAMPLE_YAML.replace(
+      LISTED_SHA1.toUpperCase(),
+      createHash('sha1').update(DEFAULT_CERTIFICATE.bytes).digest('hex'),
+    ),
   );
   await preview.restart();
   await openApkDetail(preview, buildApk());

@@ -21,7 +21,7 @@ test('the audit of a watched phone shows the app first, with its reasons', async
   await expect(firstResult).toHaveAttribute('data-testid', FLAGGED_CARD_ID);
   await expect(firstResult).toBeInViewport();
   await expect(firstResult).toContainText(
-    /Installed from a file.*looks like part of the system.*several of these powers/,
+    /Installed from a file.*looks like part of the system.*several sensitive powers/,
   );
   await expect(
     preview.app
@@ -121,4 +121,16 @@ test('the apps list filters by power and by install source', async ({
     preview.app.getByRole('radio', { name: 'All 1', exact: true }),
   ).toBeVisible();
   await expect(preview.getButton(/System Update Service/)).toBeVisible();
+});
+
+test('App detail says why an app is worth a look', async ({ preview }) => {
+  await preview.open({ phone: 'watched' });
+  await preview.openTab('Apps');
+  await preview.app
+    .getByPlaceholder(preview.translate('apps:searchPlaceholder'))
+    .fill(PACKAGE_NAMES.monitoringApp);
+  await preview.getButton(/System Update Service/).click();
+  await expect(preview.app.getByTestId(FLAGGED_CARD_ID)).toContainText(
+    'looks like part of the system',
+  );
 });

@@ -14,6 +14,7 @@ import { createDetailSections } from '../appDetailModel';
 import { createAppReport } from '../appReport';
 import { AppHero } from './AppHero';
 import { CustomRunRow } from './CustomRunRow';
+import { FlagSection } from './FlagSection';
 import { RowSection } from './RowSection';
 import { TraitSection } from './TraitSection';
 
@@ -34,6 +35,7 @@ export function AppContent({ foundApp }: { foundApp: FoundApp }): ReactElement {
   return (
     <>
       <AppHero app={app} />
+      <FlagSection packageName={app.packageName} />
       <WrapRow>
         <CapsuleButton
           icon="gear"

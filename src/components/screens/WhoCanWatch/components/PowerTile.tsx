@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { compareFlaggedApps } from '../../../../domain/watch/flaggedApp';
 import type { PowerHolders } from '../../../../domain/watch/powerHolders';
 import type { Power } from '../../../../domain/watch/powers';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -28,7 +29,10 @@ export function PowerTile({ power, holders }: PowerTileProps): ReactElement {
   const { userApps, systemApps, unlistedPackages, isComplete } = holders;
   const appCount =
     userApps.length + systemApps.length + unlistedPackages.length;
-  const severity = userApps[0]?.flag?.severity ?? systemApps[0]?.flag?.severity;
+  const flaggedApps = [...userApps, ...systemApps]
+    .flatMap(({ flag }) => flag ?? [])
+    .sort(compareFlaggedApps);
+  const severity = flaggedApps[0]?.severity;
   const isCountUnknown = appCount === 0 && !isComplete;
   return (
     <Card
@@ -51,6 +55,11 @@ export function PowerTile({ power, holders }: PowerTileProps): ReactElement {
             {t('tile.systemApps', { count: systemApps.length })}
           </Typography>
         )}
+        {power === 'typing' && (
+          <Typography variant="caption" color="secondaryText">
+            {t('tile.typingNote')}
+          </Typography>
+        )}
         {!isComplete && (
           <Typography variant="caption" color="secondaryText">
             {t(isCountUnknown ? 'common:notAvailable' : 'tile.incomplete')}
@@ -59,7 +68,12 @@ export function PowerTile({ power, holders }: PowerTileProps): ReactElement {
       </View>
       {severity !== undefined && (
         <WrapRow>
-          <StatusBadge status={severity} label={t('flagged.label')} />
+          <StatusBadge
+            status={severity}
+            label={t('tile.flagged', {
+              flaggedCount: formatNumber(flaggedApps.length),
+            })}
+          />
         </WrapRow>
       )}
     </Card>
