@@ -1,8 +1,9 @@
 import type { InstalledApp } from '../apps/installedApp';
 import { getValueOrNull } from '../facts';
-import { type AppGrants, resolveAppGrants } from './appGrants';
+import { resolveAppGrants } from './appGrants';
 import type { GrantFacts } from './appSurvey';
-import { hasPower, type Power } from './powers';
+import { BIT_BY_POWER, encodePowerMask } from './powerMask';
+import type { Power } from './powers';
 import { indexServiceGrants } from './serviceGrants';
 
 /** Returns `null` if a fact that could confer `power` was not read. */
@@ -13,14 +14,21 @@ export function createPowerMatcher({
   sdk,
 }: GrantFacts): PowerMatcher {
   const serviceGrants = indexServiceGrants(services);
-  const grantsByApp = new WeakMap<InstalledApp, AppGrants>();
+  const deviceSdk = getValueOrNull(sdk);
+  // A caller tests every power of one app in turn, so the last app is cached.
+  let cachedApp: InstalledApp | null = null;
+  let powerMask = 0;
+  let unreadPowerMask = 0;
+
   return (app, power) => {
-    let appGrants = grantsByApp.get(app);
-    if (appGrants === undefined) {
-      appGrants = resolveAppGrants(app, serviceGrants, getValueOrNull(sdk));
-      grantsByApp.set(app, appGrants);
+    if (app !== cachedApp) {
+      const appGrants = resolveAppGrants(app, serviceGrants, deviceSdk);
+      cachedApp = app;
+      powerMask = encodePowerMask(appGrants.grants);
+      unreadPowerMask = encodePowerMask(appGrants.unreadGrants);
     }
-    if (hasPower(appGrants.grants, power)) return true;
-    return hasPower(appGrants.unreadGrants, power) ? null : false;
+    const bit = BIT_BY_POWER[power];
+    if (powerMask & bit) return true;
+    return unreadPowerMask & bit ? null : false;
   };
 }

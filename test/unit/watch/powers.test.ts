@@ -5,6 +5,7 @@ import { mapFact } from '../../../src/domain/facts';
 import { createAppSurvey } from '../../../src/domain/watch/appSurvey';
 import { checkWatchers } from '../../../src/domain/watch/findings/watchers';
 import { findPowerHolders } from '../../../src/domain/watch/powerHolders';
+import { createPowerMatcher } from '../../../src/domain/watch/powerMatcher';
 import type { EnabledServices } from '../../../src/probe/schemas/watch/enabledServices';
 import { createFakeDeviceProbe } from '../../support/FakeDeviceProbe';
 import { createTestIndex } from '../../support/watch/indicatorFixtures';
@@ -142,6 +143,24 @@ describe('findPowerHolders', () => {
     ]);
   });
 });
+
+test.each([
+  ['camera', true],
+  ['microphone', false],
+  ['screen', null],
+] as const)(
+  'with unread services, matching %s on a camera app gives %s',
+  async (power, expected) => {
+    const { app } = await surveyTestApp(
+      createPhoneWithApp({ permissions: 'CAMERA' }),
+    );
+    const matchPower = createPowerMatcher({
+      services: { missing: 'denied' },
+      sdk: { value: 36 },
+    });
+    expect(matchPower(app, power)).toBe(expected);
+  },
+);
 
 describe('checkWatchers', () => {
   test.each([

@@ -1,9 +1,6 @@
+import { decodePowerMask } from '../powerMask';
 import type { Power } from '../powers';
-import {
-  decodePowerMask,
-  type Inventory,
-  type InventoryApp,
-} from './inventory';
+import type { Inventory, InventoryApp } from './inventory';
 
 /** In display order. `signerRotated`: the previous key endorsed the new one. */
 export const APP_CHANGE_KINDS = [

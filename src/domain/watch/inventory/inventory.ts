@@ -1,7 +1,7 @@
 import type { CertificateDigests } from '../../apps/installedApp';
 import { getValueOrNull, isKnown } from '../../facts';
 import type { AppSurvey, SurveyedApp } from '../appSurvey';
-import { type Grant, GRANT_DEFINITIONS, type Power, POWERS } from '../powers';
+import { encodePowerMask } from '../powerMask';
 
 // 80 bits of a certificate's SHA-256: too many to match with a forged one.
 const SIGNER_ID_LENGTH = 20;
@@ -9,7 +9,6 @@ const SIGNER_ID_LENGTH = 20;
 export interface InventoryApp {
   packageName: string;
   label: string;
-  /** Bit N is set if the app holds `POWERS[N]`. */
   powerMask: number;
   unreadPowerMask: number;
   /** Empty if the signers were not read. */
@@ -23,18 +22,6 @@ export interface Inventory {
   /** Whether `apps` is known to hold every installed app. */
   isFull: boolean;
   apps: InventoryApp[];
-}
-
-function encodePowerMask(grants: readonly Grant[]): number {
-  return grants.reduce(
-    (mask, grant) =>
-      mask | (1 << POWERS.indexOf(GRANT_DEFINITIONS[grant].power)),
-    0,
-  );
-}
-
-export function decodePowerMask(mask: number): Power[] {
-  return POWERS.filter((_power, bitIndex) => (mask & (1 << bitIndex)) !== 0);
 }
 
 function getSignerId({ sha256 }: CertificateDigests): string {
