@@ -21,7 +21,7 @@ const FONT_NOTICES: LicenseNotice[] = [
 ];
 
 function readPackageNotice(packageDirectory: string): LicenseNotice {
-  const { name, license } = JSON.parse(
+  const { name, license, repository } = JSON.parse(
     readFileSync(join(packageDirectory, 'package.json'), 'utf8'),
   );
   const noticeTexts = readdirSync(packageDirectory)
@@ -31,7 +31,9 @@ function readPackageNotice(packageDirectory: string): LicenseNotice {
   return {
     name,
     license,
-    text: noticeTexts.join('\n\n') || `https://spdx.org/licenses/${license}`,
+    text:
+      noticeTexts.join('\n\n') ||
+      `Licence: https://spdx.org/licenses/${license}\n\nCopyright holders: ${repository?.url ?? repository}`,
   };
 }
 

@@ -2,7 +2,7 @@ import type { apps as english } from '../en/apps';
 import type { Translation } from '../Translation';
 
 export const apps: Translation<typeof english> = {
-  title: 'Apps',
+  title: 'Aplicaciones',
   searchPlaceholder: 'Buscar nombre o paquete',
   progress: 'Leyendo detalles de las apps: {{percent}}',
   scope: {

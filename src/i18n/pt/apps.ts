@@ -2,7 +2,7 @@ import type { apps as english } from '../en/apps';
 import type { Translation } from '../Translation';
 
 export const apps: Translation<typeof english> = {
-  title: 'Apps',
+  title: 'Aplicativos',
   searchPlaceholder: 'Buscar nome ou pacote',
   progress: 'Lendo detalhes dos apps: {{percent}}',
   scope: {

@@ -11,14 +11,30 @@ test.beforeEach(async ({ preview }) => {
   await preview.openTab('Settings');
 });
 
-test('acceptance 3: Spanish applies to every tab title without a restart', async ({
+test('acceptance 3: Spanish applies to the screen titles without a restart', async ({
   preview,
 }) => {
+  await preview.openTab('Security');
+  await preview.openTab('Settings');
   await getRadio(preview, 'Español').click();
   await expect(preview.screenTitle).toHaveText('Ajustes');
-  await expect(preview.app.getByTestId('tab-Settings')).toContainText(
+  await expect(preview.app.getByRole('tab')).toContainText([
+    'Panel',
+    'Dispositivo',
+    'Apps',
+    'Seguridad',
     'Ajustes',
-  );
+  ]);
+  for (const [tabName, expectedTitle] of [
+    ['Device', 'Dispositivo'],
+    ['Apps', 'Aplicaciones'],
+    ['Security', 'Auditoría'],
+  ]) {
+    await preview.openTab(tabName);
+    await expect(preview.screenTitle).toContainText(expectedTitle);
+  }
+  await preview.getButton('Historial').click();
+  await expect(preview.screenTitle).toHaveText('Historial');
 });
 
 test('the theme and the accent apply at once', async ({ preview }) => {

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProbeQuery } from '../../../../hooks/useProbeQuery';
 import { useSystemActions } from '../../../../hooks/useSystemActions';
+import { useUsageAccess } from '../../../../hooks/useUsageAccess';
 import { ListRow } from '../../../common/ListRow';
 import { StatusBadge } from '../../../common/StatusBadge';
 
 export function UsageAccessRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { openSettings } = useSystemActions();
-  const { data: hasUsageAccess } = useProbeQuery({
-    queryKey: ['usageAccess'],
-    readData: probe => probe.getUsageAccess(),
-  });
+  const hasUsageAccess = useUsageAccess();
   const description = t('onboarding.usageMessage');
 
   if (hasUsageAccess === true) {
