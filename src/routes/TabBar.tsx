@@ -46,7 +46,15 @@ export function TabBar({
               aria-selected={isSelected}
               testID={`tab-${name}`}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // `useScrollToTop` listens for this event.
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              }}
             >
               <View
                 style={[

@@ -2,10 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from '../../../hooks/useBackPress';
 import { radii, textStyles } from '../../../theme';
 import { CapsuleButton } from '../CapsuleButton';
 import { GlyphButton } from '../GlyphButton';
 import { Icon, type IconName } from '../Icon';
+import { useOverlay } from '../OverlayHost';
 
 export interface MenuAction {
   label: string;
@@ -31,6 +34,10 @@ export function ActionMenu({
 }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const insets = useSafeAreaInsets();
+  useOverlay(isOpen);
+  // Paper's listener does not consume Back, which would also close the screen.
+  useBackPress(() => setIsOpen(false), isOpen);
   const anchorProps = { icon, label, onPress: () => setIsOpen(true) };
   const anchor = showsLabel ? (
     <CapsuleButton variant="outlined" {...anchorProps} />
@@ -45,6 +52,10 @@ export function ActionMenu({
       visible
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
+      // Paper reserves `statusBarHeight` at the bottom of the window, and also
+      // moves the menu down by it, which is wrong in an edge-to-edge window.
+      statusBarHeight={insets.bottom}
+      style={{ marginTop: -insets.bottom }}
       overlayAccessibilityLabel={t('closeMenu')}
       contentStyle={styles.menu}
       anchor={anchor}

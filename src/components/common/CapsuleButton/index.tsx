@@ -65,7 +65,6 @@ export function CapsuleButton({
     <Touchable
       style={[styles.button, getVariantStyle(theme, variant), style]}
       disabled={disabled || isBusy}
-      aria-busy={isBusy}
       onPress={handlePress}
     >
       {isBusy && (

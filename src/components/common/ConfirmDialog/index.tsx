@@ -9,6 +9,7 @@ import {
 import { Dialog, Portal } from 'react-native-paper';
 import { sizes, spacing } from '../../../theme';
 import { CapsuleButton } from '../CapsuleButton';
+import { useOverlay } from '../OverlayHost';
 import { Typography } from '../Typography';
 import { WrapRow } from '../WrapRow';
 
@@ -36,6 +37,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  useOverlay(true);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

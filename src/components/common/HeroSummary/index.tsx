@@ -56,6 +56,6 @@ export function HeroSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.lg },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, maxWidth: '100%' },
   badges: { marginTop: spacing.sm },
 });

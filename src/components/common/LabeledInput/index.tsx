@@ -51,7 +51,7 @@ export function LabeledInput({
       {errorMessage !== undefined && (
         <Typography
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="fail"
         >

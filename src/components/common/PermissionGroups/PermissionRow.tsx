@@ -53,5 +53,5 @@ export function PermissionRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, maxWidth: '100%' },
 });

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   detailBar: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   title: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

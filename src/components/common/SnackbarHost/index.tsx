@@ -5,12 +5,13 @@ import {
   useState,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 import {
   SnackbarContext,
   type SnackbarMessage,
 } from '../../../hooks/useSnackbar';
 import { radii, sizes, textStyles } from '../../../theme';
+import { OverlayHost } from '../OverlayHost';
 
 interface SnackbarState extends SnackbarMessage {
   sequenceNumber: number;
@@ -43,7 +44,7 @@ export function SnackbarHost({
   return (
     <SnackbarContext value={showSnackbar}>
       {/* Dialogs mount in this host: inside the context, below the snackbar. */}
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
       {state.sequenceNumber > 0 && (
         <Snackbar
           key={state.sequenceNumber}

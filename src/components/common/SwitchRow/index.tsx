@@ -30,7 +30,8 @@ export function SwitchRow({
         {...rowProps}
         trailing={
           <Switch
-            aria-label={rowProps.title}
+            // React Native's Switch ignores `aria-label`.
+            accessibilityLabel={rowProps.title}
             value={value}
             disabled={disabled}
             onValueChange={onValueChange}

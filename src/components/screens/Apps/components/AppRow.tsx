@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   titleRow: { rowGap: 0, alignItems: 'baseline' },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH },
+  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
   badges: { gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -34,7 +34,7 @@ export function JudgementView({
         </WrapRow>
         <Typography
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="heading"
           color="onHero"
         >

@@ -8,7 +8,7 @@ export function EntryRow({ entry }: { entry: ListEntry }): ReactElement {
   const { t } = useTranslation();
   const isLoading = entry.summary === undefined;
   return (
-    <View aria-busy={isLoading} testID={isLoading ? 'loading' : undefined}>
+    <View testID={isLoading ? 'loading' : undefined}>
       <ListRow
         icon={entry.icon}
         iconTone="accent"

@@ -41,7 +41,7 @@ export function CompareFooter({
   return (
     <WrapRow>
       <Typography
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         color="secondaryText"
         style={styles.prompt}
       >

@@ -90,7 +90,7 @@ export function CardOrderRow({
           onPress={() => onMove(1)}
         />
         <Switch
-          aria-label={t('showCard', { card })}
+          accessibilityLabel={t('showCard', { card })}
           hitSlop={spacing.md}
           value={isVisible}
           onValueChange={onVisibilityChange}
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   handle: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
