@@ -1,12 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { respondWithValue } from '../../dev/phones/responses';
-import { createSimulatedPhone } from '../../dev/phones/simulatedPhone';
-import { createSimulatedSource } from '../../dev/phones/simulatedSource';
+
+/** Uses a separate module registry, so that `require.cache` lists only what the app loads. */
+export function loadStockPhone() {
+  let phone, source;
+  jest.isolateModules(() => {
+    phone = require('../../dev/phones/simulatedPhone').createSimulatedPhone(
+      'stock',
+    );
+    source = require('../../dev/phones/simulatedSource').createSimulatedSource(
+      phone,
+    );
+  });
+  return { phone, source };
+}
 
 /** Replaces each native module, leaving the libraries' JavaScript in place. */
-export function installNativeModules(phone = createSimulatedPhone('stock')) {
-  const { readDeviceBasics, ...kotlinMethods } = createSimulatedSource(phone);
+export function installNativeModules(source = loadStockPhone().source) {
+  const { readDeviceBasics, ...kotlinMethods } = source;
   const readBasicValue = async (key: string) =>
     JSON.parse(await readDeviceBasics()).value[key].value;
 

@@ -18,4 +18,7 @@ export function removeNodeOnlyGlobals() {
     delete Intl[name];
   }
   delete Array.prototype.toSorted;
+  // React Native's polyfill has no `reason`, `throwIfAborted`, `timeout` or `any`.
+  const { AbortController, AbortSignal } = require('abort-controller');
+  Object.assign(globalThis, { AbortController, AbortSignal });
 }
