@@ -1,22 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useServices } from '../services/ServicesContext';
 
 /** While `isEnabled`, Android's Back calls `onBackPress` instead of leaving the screen. */
 export function useBackPress(
   onBackPress: () => void,
   isEnabled: boolean,
 ): void {
+  const { backPress$ } = useServices();
   const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBackPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isEnabled]);
+    if (!isEnabled) return;
+    const subscription = backPress$.subscribe(() => handleBackPress());
+    return () => subscription.unsubscribe();
+  }, [backPress$, isEnabled]);
 }

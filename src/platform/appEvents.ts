@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { distinctUntilChanged, Observable } from 'rxjs';
 
 export const isForeground$: Observable<boolean> = new Observable<boolean>(
@@ -10,6 +10,14 @@ export const isForeground$: Observable<boolean> = new Observable<boolean>(
     return () => subscription.remove();
   },
 ).pipe(distinctUntilChanged());
+
+export const backPress$: Observable<void> = new Observable(subscriber => {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    subscriber.next();
+    return true;
+  });
+  return () => subscription.remove();
+});
 
 export const uncaughtError$: Observable<unknown> = new Observable(
   subscriber => {

@@ -5,7 +5,7 @@ import DeviceInfo from 'react-native-device-info';
 import { createMMKV } from 'react-native-mmkv';
 import { createDeviceProbe } from '../probe/DeviceProbe';
 import type { Services } from '../services/types';
-import { isForeground$, uncaughtError$ } from './appEvents';
+import { backPress$, isForeground$, uncaughtError$ } from './appEvents';
 import { documentPicker } from './documentPicker';
 import { clearCachedFiles, shareFile, shareText } from './nativeCommands';
 import { nativeFactSource } from './nativeFactSource';
@@ -21,6 +21,7 @@ export function createPlatformServices(): Services {
     picker: documentPicker,
     crashReporter: null,
     isForeground$,
+    backPress$,
     uncaughtError$,
     getSystemLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
     requestPermissions,
