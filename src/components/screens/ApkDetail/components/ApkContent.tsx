@@ -5,7 +5,6 @@ import { createDeclaredPermissions } from '../../../../domain/apps/permissions';
 import { useApkVerification } from '../../../../hooks/useApkFile';
 import { useInstallTarget } from '../../../../hooks/useInstallTarget';
 import { useLocalization } from '../../../../hooks/useLocalization';
-import { ApkIndicatorNotice } from '../../../common/ApkIndicatorNotice';
 import { ListCard } from '../../../common/ListCard';
 import { LoadingBlocks } from '../../../common/LoadingBlocks';
 import { Notice } from '../../../common/Notice';
@@ -13,11 +12,14 @@ import { PermissionGroups } from '../../../common/PermissionGroups';
 import { Section } from '../../../common/Section';
 import { ValueRow } from '../../../common/ValueRow';
 import { createDetailRows } from '../apkRows';
+import { useApkIndicatorResult } from '../useApkIndicatorResult';
 import { BundleSection } from './BundleSection';
 import { ComponentsSection } from './ComponentsSection';
 import { IdentityCard } from './IdentityCard';
 import { ImpactSummary } from './ImpactSummary';
+import { IndicatorMatchNotice } from './IndicatorMatchNotice';
 import { InstallButton } from './InstallButton';
+import { NoIndicatorMatchCard } from './NoIndicatorMatchCard';
 import { RolesSection } from './RolesSection';
 import { SignatureSection } from './SignatureSection';
 
@@ -37,6 +39,7 @@ export function ApkContent({
   const localization = useLocalization();
   const { t } = localization;
   const { apk, bundle } = file;
+  const indicatorResult = useApkIndicatorResult(file);
   const verification = useApkVerification(uri, file);
   const target = useInstallTarget(apk.packageName);
   const permissions = useMemo(
@@ -47,10 +50,9 @@ export function ApkContent({
   return (
     <>
       <IdentityCard apk={apk} />
-      <ApkIndicatorNotice
-        packageName={apk.packageName}
-        certificateSha1s={apk.signing.signers.map(signer => signer.sha1)}
-      />
+      {indicatorResult?.match && (
+        <IndicatorMatchNotice match={indicatorResult.match} />
+      )}
       {target === undefined ? (
         <LoadingBlocks heights={IMPACT_SKELETON_HEIGHTS} />
       ) : (
@@ -70,6 +72,12 @@ export function ApkContent({
         <Notice icon="boxes-stacked" message={t('apk:bundle.notice')} />
       )}
       <SignatureSection signing={apk.signing} verification={verification} />
+      {indicatorResult?.match === null && (
+        <NoIndicatorMatchCard
+          hasList={indicatorResult.hasList}
+          hasSigners={apk.signing.signers.length > 0}
+        />
+      )}
       <RolesSection components={apk.components} />
       <PermissionGroups permissions={permissions} />
       <ComponentsSection components={apk.components} />

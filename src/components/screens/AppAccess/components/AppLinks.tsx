@@ -7,7 +7,7 @@ import { ListCard } from '../../../common/ListCard';
 import { ListRow } from '../../../common/ListRow';
 
 export function AppLinks({ app }: { app: InstalledApp }): ReactElement {
-  const { t } = useTranslation('watch');
+  const { t } = useTranslation(['watch', 'common']);
   const { openSettings } = useSystemActions();
   const navigation = useStackNavigation();
   const { packageName, isAdmin } = app;
@@ -21,6 +21,11 @@ export function AppLinks({ app }: { app: InstalledApp }): ReactElement {
           onPress={() => openSettings('deviceAdmins')}
         />
       )}
+      <ListRow
+        icon="gear"
+        title={t('common:openAppSettings')}
+        onPress={() => openSettings('appDetails', packageName)}
+      />
       <ListRow
         icon="circle-info"
         title={t('access.details')}
