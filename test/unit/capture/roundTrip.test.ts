@@ -1,8 +1,10 @@
 import { PACKAGE_NAMES } from '../../../dev/phones/apps/packageNames';
 import { PHONE_PROFILES } from '../../../dev/phones/profiles';
+import { registerDocument } from '../../../dev/phones/system/documents';
 import { createDeviceProbe } from '../../../src/probe/DeviceProbe';
 import { ALLOWED_PROPERTY_KEYS } from '../../../src/probe/capture/allowList/system';
 import { listMatches, readAllText } from '../../support/sourceFiles';
+import { SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
 import {
   createPermittedPhone,
   createReplayProbe,
@@ -152,4 +154,13 @@ test('without the app list, an app is unreadable and not removed', async () => {
     status: 'unreadable',
     reason: 'absent',
   });
+});
+
+test('a picked file can be read during a replay', async () => {
+  const { phone, source } = createPermittedPhone();
+  phone.system.setState({ capture: await takeCapture(source) });
+  const { uri } = registerDocument(phone, new File([SAMPLE_YAML], 'ioc.yaml'));
+  const { entries } =
+    await createDeviceProbe(source).parseIndicatorDocument(uri);
+  expect(entries).toContainEqual(expect.objectContaining({ name: 'NightOwl' }));
 });
