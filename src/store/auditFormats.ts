@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 import type { ReportSummary } from '../domain/audit/auditReport';
 import {
@@ -55,6 +56,14 @@ const checkSchema = z.object({
   evidence: z.array(evidenceSchema),
 });
 
+// The item of `securityPatch` is formatted as a date.
+const findingSchema = findingVerdictSchema
+  .extend({ evidence: z.array(evidenceSchema) })
+  .refine(
+    ({ id, items = [] }) =>
+      id !== 'securityPatch' || items.every(item => dayjs(item).isValid()),
+  );
+
 export const AUDIT_SUMMARY_FORMAT: RecordFormat<AuditSummary> = {
   version: 1,
   schema: summarySchema,
@@ -70,9 +79,7 @@ export const AUDIT_DETAILS_FORMAT: RecordFormat<AuditDetails> = {
   version: 1,
   schema: z.object({
     checks: z.array(checkSchema).length(CHECK_IDS.length),
-    findings: z
-      .array(findingVerdictSchema.extend({ evidence: z.array(evidenceSchema) }))
-      .default([]),
+    findings: z.array(findingSchema).default([]),
     flaggedApps: z.array(flaggedAppSchema).default([]),
   }),
 };

@@ -3,6 +3,8 @@ export const audit = {
   run: 'Run audit',
   saveReport: 'Save report',
   runFailed: 'The audit could not finish',
+  damaged:
+    'The checks behind this score cannot be read, because their saved data is damaged. Run the audit again.',
   writeFailed:
     'This result could not be stored, so it will be gone when Sonda closes. Free some storage and run the audit again.',
   scoreLabel: 'Security score',

@@ -6,6 +6,8 @@ export const audit: Translation<typeof english> = {
   run: 'Auditar',
   saveReport: 'Guardar informe',
   runFailed: 'La auditoría no pudo terminar',
+  damaged:
+    'No se pueden leer las comprobaciones de esta puntuación porque sus datos guardados están dañados. Repite la auditoría.',
   writeFailed:
     'No se pudo guardar este resultado, así que se perderá al cerrar Sonda. Libera espacio y repite la auditoría.',
   scoreLabel: 'Puntuación de seguridad',

@@ -6,6 +6,8 @@ export const audit: Translation<typeof english> = {
   run: 'Auditar',
   saveReport: 'Salvar relatório',
   runFailed: 'A auditoria não pôde terminar',
+  damaged:
+    'Não é possível ler as verificações desta nota porque os dados salvos estão danificados. Repita a auditoria.',
   writeFailed:
     'Não foi possível guardar este resultado, e ele será perdido ao fechar o Sonda. Libere espaço e repita a auditoria.',
   scoreLabel: 'Nota de segurança',

@@ -27,6 +27,7 @@ export default function SecurityScreen(): ReactElement {
     isRunning,
     errorText,
     hasWriteFailed,
+    isDamaged,
     loadDetails,
     runAudit,
   } = useAuditStore(state => state);
@@ -61,6 +62,13 @@ export default function SecurityScreen(): ReactElement {
           icon="triangle-exclamation"
           tone="warn"
           message={t('writeFailed')}
+        />
+      )}
+      {isDamaged && (
+        <Notice
+          icon="triangle-exclamation"
+          tone="warn"
+          message={t('damaged')}
         />
       )}
       {isRunning && <LoadingBlocks heights={SKELETON_HEIGHTS} />}
