@@ -4,7 +4,12 @@ export const DeleteAllDataContext = createContext<(() => Promise<void>) | null>(
   null,
 );
 
-/** Returns the action that clears every store and cache. It rejects on failure. */
+/** `null` unless the last deletion left cached files behind. */
+export const RetryCacheDeletionContext = createContext<(() => void) | null>(
+  null,
+);
+
+/** Returns the action that deletes all data. It rejects if the store remains. */
 export function useDeleteAllData(): () => Promise<void> {
   const deleteAllData = useContext(DeleteAllDataContext);
   if (deleteAllData === null) {

@@ -6,7 +6,10 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { DeleteAllDataContext } from '../hooks/useDeleteAllData';
+import {
+  DeleteAllDataContext,
+  RetryCacheDeletionContext,
+} from '../hooks/useDeleteAllData';
 import { ServicesContext } from '../services/ServicesContext';
 import type { Services } from '../services/types';
 import { connectCrashReporter } from '../store/crashReporting';
@@ -58,21 +61,31 @@ export function DataProvider({
     [storeScope, queryClient],
   );
 
+  const [hasCacheDeletionFailed, setHasCacheDeletionFailed] = useState(false);
+  const deleteCache = useCallback(() => {
+    setHasCacheDeletionFailed(false);
+    services.clearCachedFiles().catch(() => setHasCacheDeletionFailed(true));
+  }, [services]);
+
+  // The cache comes last, so that a failure there cannot keep the saved data.
   const deleteAllData = useCallback(async () => {
-    await services.clearCachedFiles();
-    // Background work stops first so that it cannot write after the deletion.
-    storeScope.dispose();
     services.storage.clearAll();
+    storeScope.dispose();
     setDataState(createDataState(services, generation + 1));
-  }, [services, storeScope, generation]);
+    deleteCache();
+  }, [services, storeScope, generation, deleteCache]);
 
   return (
-    <ServicesContext key={generation} value={services}>
+    <ServicesContext key={generation} value={storeScope.services}>
       <StoreScopeContext value={storeScope}>
         <DeleteAllDataContext value={deleteAllData}>
-          <QueryClientProvider client={queryClient}>
-            {children}
-          </QueryClientProvider>
+          <RetryCacheDeletionContext
+            value={hasCacheDeletionFailed ? deleteCache : null}
+          >
+            <QueryClientProvider client={queryClient}>
+              {children}
+            </QueryClientProvider>
+          </RetryCacheDeletionContext>
         </DeleteAllDataContext>
       </StoreScopeContext>
     </ServicesContext>

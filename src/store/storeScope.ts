@@ -1,9 +1,32 @@
 import { createContext, useContext } from 'react';
 import { Subscription } from 'rxjs';
 import { type StoreApi, useStore } from 'zustand';
-import type { Services } from '../services/types';
+import type { KeyValueStore, Services } from '../services/types';
 
 export type StoreFactory<State> = (scope: StoreScope) => StoreApi<State>;
+
+/** Wraps `storage` so that it cannot be changed once `lifetime` is closed. */
+function createScopedStorage(
+  storage: KeyValueStore,
+  lifetime: Subscription,
+): KeyValueStore {
+  return {
+    getString: key => storage.getString(key),
+    getAllKeys: () => storage.getAllKeys(),
+    set(key, value) {
+      if (lifetime.closed) {
+        throw new Error(`Cannot write key "${key}": the scope is disposed.`);
+      }
+      storage.set(key, value);
+    },
+    remove(key) {
+      if (!lifetime.closed) storage.remove(key);
+    },
+    clearAll() {
+      if (!lifetime.closed) storage.clearAll();
+    },
+  };
+}
 
 /**
  * Holds one instance of each zustand store, created on first use. Deleting all
@@ -12,9 +35,14 @@ export type StoreFactory<State> = (scope: StoreScope) => StoreApi<State>;
 export class StoreScope {
   /** A store adds its background work here so that disposal stops it. */
   readonly subscriptions = new Subscription();
+  /** Work that ends after disposal cannot change `services.storage`. */
+  readonly services: Services;
   private readonly stores = new Map<unknown, unknown>();
 
-  constructor(readonly services: Services) {}
+  constructor(services: Services) {
+    const storage = createScopedStorage(services.storage, this.subscriptions);
+    this.services = { ...services, storage };
+  }
 
   getStore<State>(factory: StoreFactory<State>): StoreApi<State> {
     if (!this.stores.has(factory)) this.stores.set(factory, factory(this));

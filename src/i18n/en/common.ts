@@ -29,6 +29,8 @@ export const common = {
   shareAsText: 'Share as text',
   shareFailed: 'Could not share. Try again.',
   saveFailed: 'Could not save. Free some storage and try again.',
+  cacheDeletionFailed:
+    'Your saved data was deleted, but temporary copies of shared or opened files may remain.',
   copy: 'Copy',
   copied: 'Copied: {{label}}',
   copyPrompt: 'Copy “{{label}}”?',

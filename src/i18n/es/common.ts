@@ -37,6 +37,8 @@ export const common: Translation<typeof english> = {
   shareAsText: 'Compartir como texto',
   shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
   saveFailed: 'No se pudo guardar. Libera espacio e inténtalo de nuevo.',
+  cacheDeletionFailed:
+    'Tus datos guardados se eliminaron, pero pueden quedar copias temporales de archivos compartidos o abiertos.',
   copy: 'Copiar',
   copied: 'Copiado: {{label}}',
   copyPrompt: '¿Copiar «{{label}}»?',

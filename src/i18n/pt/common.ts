@@ -37,6 +37,8 @@ export const common: Translation<typeof english> = {
   shareAsText: 'Compartilhar como texto',
   shareFailed: 'Não foi possível compartilhar. Tente de novo.',
   saveFailed: 'Não foi possível salvar. Libere espaço e tente de novo.',
+  cacheDeletionFailed:
+    'Seus dados salvos foram excluídos, mas podem restar cópias temporárias de arquivos compartilhados ou abertos.',
   copy: 'Copiar',
   copied: 'Copiado: {{label}}',
   copyPrompt: 'Copiar “{{label}}”?',

@@ -10,6 +10,7 @@ import { ScreenLayout } from '../../common/ScreenLayout';
 import { SondaMark } from '../../common/SondaMark';
 import { LanguageChoice } from '../Settings/components/LanguageChoice';
 import { ThemeChoice } from '../Settings/components/ThemeChoice';
+import { CacheDeletionNotice } from './components/CacheDeletionNotice';
 import { UsageAccessRow } from './components/UsageAccessRow';
 
 export default function OnboardingScreen(): ReactElement {
@@ -25,6 +26,7 @@ export default function OnboardingScreen(): ReactElement {
         />
       }
     >
+      <CacheDeletionNotice />
       <HeroCard>
         <HeroSummary
           leading={<SondaMark />}
