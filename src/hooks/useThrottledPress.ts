@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_WINDOW_MS = 300;
+export const DOUBLE_TAP_WINDOW_MS = 300;
 
 /** Wraps `onPress` so that the second tap of a double tap is ignored. */
 export function useThrottledPress(onPress: () => void): () => void {

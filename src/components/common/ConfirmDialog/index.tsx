@@ -12,6 +12,7 @@ import { CapsuleButton } from '../CapsuleButton';
 import { useOverlay } from '../OverlayHost';
 import { Typography } from '../Typography';
 import { WrapRow } from '../WrapRow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 export interface ConfirmDialogProps {
   title: string;
@@ -78,6 +79,7 @@ export function ConfirmDialog({
               />
             </WrapRow>
           </Dialog>
+          <DoubleTapGuard />
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useThrottledPress } from '../../../hooks/useThrottledPress';
 import { sizes, spacing, type Tone } from '../../../theme';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -32,6 +33,7 @@ export function ListRow({
   onPress,
   testID,
 }: ListRowProps): ReactElement {
+  const throttledPress = useThrottledPress(() => onPress?.());
   const content = (
     <>
       {icon !== undefined && <IconTile name={icon} tone={iconTone} />}
@@ -58,7 +60,7 @@ export function ListRow({
   return (
     <Touchable
       style={styles.row}
-      onPress={onPress}
+      onPress={isExpanded === undefined ? throttledPress : onPress}
       aria-expanded={isExpanded}
       testID={testID}
     >
