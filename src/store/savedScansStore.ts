@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { ScanResult } from '../domain/network/scanResult';
+import type { KeyValueStore } from '../services/types';
 import { SCAN_FORMAT } from './networkFormats';
 import { listRecordKeys, readRecord, writeRecord } from './records';
 import { createStoreHook, type StoreScope } from './storeScope';
@@ -8,10 +9,15 @@ export const MAX_SCAN_COUNT = 20;
 
 const KEY_PREFIX = 'scan/';
 
-/** A `boolean` result tells whether the write succeeded. */
-export interface SavedScansState {
+interface ScanListing {
   /** Newest first. */
   scans: ScanResult[];
+  /** The ids whose record is corrupt or of another format version. */
+  unreadableIds: string[];
+}
+
+/** A `boolean` result tells whether the write succeeded. */
+export interface SavedScansState extends ScanListing {
   /** Drops `listScansToDrop(scans)` once `scan` is written. */
   addScan(scan: ScanResult): boolean;
   /** Writes `scan` and drops nothing, which undoes a deletion. */
@@ -26,6 +32,19 @@ export function listScansToDrop(scans: readonly ScanResult[]): ScanResult[] {
 
 function compareNewestFirst(left: ScanResult, right: ScanResult): number {
   return Date.parse(right.startedAt) - Date.parse(left.startedAt);
+}
+
+function listScans(storage: KeyValueStore): ScanListing {
+  const scans: ScanResult[] = [];
+  const unreadableIds: string[] = [];
+  for (const key of listRecordKeys(storage, KEY_PREFIX)) {
+    // The key's id takes precedence, because a scan is deleted by its id.
+    const id = key.slice(KEY_PREFIX.length);
+    const scan = readRecord(storage, key, SCAN_FORMAT);
+    if (scan === null) unreadableIds.push(id);
+    else scans.push({ ...scan, id });
+  }
+  return { scans: scans.sort(compareNewestFirst), unreadableIds };
 }
 
 export function createSavedScansStore({
@@ -46,7 +65,10 @@ export function createSavedScansStore({
 
     function deleteScan(scanId: string): void {
       storage.remove(`${KEY_PREFIX}${scanId}`);
-      setState({ scans: listOtherScans(scanId) });
+      setState({
+        scans: listOtherScans(scanId),
+        unreadableIds: getState().unreadableIds.filter(id => id !== scanId),
+      });
     }
 
     function addScan(scan: ScanResult): boolean {
@@ -56,10 +78,7 @@ export function createSavedScansStore({
       return true;
     }
 
-    const scans = listRecordKeys(storage, KEY_PREFIX)
-      .flatMap(key => readRecord(storage, key, SCAN_FORMAT) ?? [])
-      .sort(compareNewestFirst);
-    return { scans, addScan, writeScan, deleteScan };
+    return { ...listScans(storage), addScan, writeScan, deleteScan };
   });
 }
 

@@ -137,6 +137,13 @@ export const network = {
     unverifiedTrust:
       'Not shown as trusted: this device has no name, and Sonda could not confirm the Wi-Fi network.',
   },
+  unreadable: {
+    notice_one: '{{count}} saved scan cannot be read and is not listed.',
+    notice_other: '{{count}} saved scans cannot be read and are not listed.',
+    confirm_one: 'Delete {{count}} unreadable scan?',
+    confirm_other: 'Delete {{count}} unreadable scans?',
+    irreversible: 'This cannot be undone. Your other scans stay.',
+  },
   saved: {
     title: 'Saved scans',
     scanTitle: 'Saved scan',

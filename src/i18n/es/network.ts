@@ -140,6 +140,14 @@ export const network: Translation<typeof english> = {
     unverifiedTrust:
       'No se muestra como de confianza: este dispositivo no tiene nombre y Sonda no pudo confirmar la red Wi-Fi.',
   },
+  unreadable: {
+    notice_one: '{{count}} escaneo guardado no se puede leer y no aparece.',
+    notice_other:
+      '{{count}} escaneos guardados no se pueden leer y no aparecen.',
+    confirm_one: '¿Eliminar {{count}} escaneo ilegible?',
+    confirm_other: '¿Eliminar {{count}} escaneos ilegibles?',
+    irreversible: 'No se puede deshacer. Tus otros escaneos se conservan.',
+  },
   saved: {
     title: 'Escaneos guardados',
     scanTitle: 'Escaneo guardado',

@@ -141,6 +141,14 @@ export const network: Translation<typeof english> = {
     unverifiedTrust:
       'Não aparece como confiável: este dispositivo não tem nome, e o Sonda não pôde confirmar a rede Wi-Fi.',
   },
+  unreadable: {
+    notice_one: '{{count}} varredura salva não pode ser lida e não aparece.',
+    notice_other:
+      '{{count}} varreduras salvas não podem ser lidas e não aparecem.',
+    confirm_one: 'Excluir {{count}} varredura ilegível?',
+    confirm_other: 'Excluir {{count}} varreduras ilegíveis?',
+    irreversible: 'Não é possível desfazer. Suas outras varreduras ficam.',
+  },
   saved: {
     title: 'Varreduras salvas',
     scanTitle: 'Varredura salva',

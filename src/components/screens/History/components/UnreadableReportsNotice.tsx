@@ -1,43 +1,15 @@
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { useReportsStore } from '../../../../store/reportsStore';
-import { ConfirmDialog } from '../../../common/ConfirmDialog';
-import { Notice } from '../../../common/Notice';
+import { UnreadableRecordsNotice } from '../../../common/UnreadableRecordsNotice';
 
-export function UnreadableReportsNotice(): ReactElement | null {
-  const { t } = useTranslation(['history', 'common']);
+export function UnreadableReportsNotice(): ReactElement {
   const unreadableIds = useReportsStore(state => state.unreadableIds);
   const deleteReport = useReportsStore(state => state.deleteReport);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const count = unreadableIds.length;
-  if (count === 0) return null;
-
-  function deleteUnreadableReports(): void {
-    setIsConfirming(false);
-    for (const id of unreadableIds) deleteReport(id);
-  }
-
   return (
-    <>
-      <Notice
-        icon="triangle-exclamation"
-        tone="warn"
-        message={t('unreadable.notice', { count })}
-        action={{
-          label: t('common:delete'),
-          onPress: () => setIsConfirming(true),
-        }}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('unreadable.confirm', { count })}
-          message={t('unreadable.irreversible')}
-          confirmLabel={t('common:delete')}
-          isDestructive
-          onConfirm={deleteUnreadableReports}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <UnreadableRecordsNotice
+      namespace="history"
+      recordIds={unreadableIds}
+      onDelete={deleteReport}
+    />
   );
 }
