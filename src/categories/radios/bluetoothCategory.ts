@@ -1,5 +1,6 @@
 import type { Bluetooth, BtDevice } from '../../domain/bluetooth/bluetooth';
 import { isDenied } from '../../domain/facts';
+import { getOwnValue } from '../../domain/getOwnValue';
 import {
   type LastSeenUpdate,
   recordLastSeenTimes,
@@ -85,7 +86,11 @@ function createDeviceSections(
 ): CategorySection[] {
   const devices = listDevices(data);
   const createRowWithLastSeen = (device: BtDevice) =>
-    createDeviceRow(device, data.lastSeen.times[device.address], localization);
+    createDeviceRow(
+      device,
+      getOwnValue(data.lastSeen.times, device.address),
+      localization,
+    );
   return [
     {
       title: localization.t('radios:bluetooth.connected'),

@@ -3,6 +3,7 @@ import type {
   RawPermissions,
 } from '../../probe/schemas/apps/packageDetails';
 import { getValueOrNull } from '../facts';
+import { getOwnValue } from '../getOwnValue';
 import {
   DANGEROUS_PERMISSIONS,
   NORMAL_PERMISSIONS,
@@ -87,7 +88,7 @@ export function createInstalledPermissions(
     name: string,
     hasGrantFlag: boolean,
   ): AppPermission {
-    const levelFact = protectionLevels[name];
+    const levelFact = getOwnValue(protectionLevels, name);
     const level = levelFact === undefined ? null : getValueOrNull(levelFact);
     const risk = classifyPermission(name, level);
     // The switch in Android's settings changes the app op, not the grant flag.

@@ -3,6 +3,7 @@ import type {
   RawPermissions,
 } from '../../probe/schemas/apps/packageDetails';
 import { type Fact, isKnown } from '../facts';
+import { getOwnValue } from '../getOwnValue';
 
 export const SPECIAL_ACCESS_PERMISSIONS = {
   overlay: 'android.permission.SYSTEM_ALERT_WINDOW',
@@ -61,10 +62,10 @@ export function resolveAppOp(
   const isGranted = grantedNames.includes(permissionName);
   if (!isGranted && !deniedNames.includes(permissionName)) return NOT_REQUESTED;
 
-  const mode = appOpModes[permissionName] ?? { missing: 'absent' };
+  const mode = getOwnValue(appOpModes, permissionName) ?? { missing: 'absent' };
   if (!isKnown(mode)) {
     // An Android version that predates the permission has no app op for it.
-    const level = protectionLevels[permissionName];
+    const level = getOwnValue(protectionLevels, permissionName);
     const isUndefined = level && !isKnown(level) && level.missing === 'absent';
     return isUndefined
       ? { value: { isRequested: true, isAllowed: false, mode: null } }

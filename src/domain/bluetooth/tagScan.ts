@@ -6,7 +6,7 @@ export type TagScanStatus =
 export interface TagScan {
   status: TagScanStatus;
   elapsedMs: number;
-  /** Counts every device's advertisements, as evidence that the scan works. */
+  /** Counts every device's readable advertisements, as evidence that the scan works. */
   advertisementCount: number;
   detections: Detection[];
 }

@@ -8,6 +8,7 @@ import {
 } from '../../domain/apps/appDetails';
 import type { InstalledApp, ListedApp } from '../../domain/apps/installedApp';
 import { type Fact, getValueOrNull, isKnown } from '../../domain/facts';
+import { getOwnValue } from '../../domain/getOwnValue';
 import type { FactReader } from '../factReader';
 import {
   detailsPageSchema,
@@ -39,7 +40,7 @@ function findEntry<Entry>(
 ): Fact<Entry> {
   if (!isKnown(page)) return page;
   return (
-    page.value.packages[packageName] ?? {
+    getOwnValue(page.value.packages, packageName) ?? {
       missing: 'error',
       detail: 'Not in the response',
     }

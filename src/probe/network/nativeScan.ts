@@ -28,17 +28,19 @@ export function decodeDatagram(datagram: EncodedDatagram): Datagram {
   return { ...datagram, payload: fromBase64(datagram.payload) };
 }
 
-export function sendQueries(
+/** Resolves to whether the native scan accepted `queries`. */
+export async function sendQueries(
   reader: FactReader,
   scanId: number,
   queries: readonly Datagram[],
-): void {
-  if (queries.length === 0) return;
-  reader.runCommand({
+): Promise<boolean> {
+  if (queries.length === 0) return true;
+  const result = await reader.runCommand({
     method: 'sendScanDatagrams',
     args: [scanId, JSON.stringify(queries.map(encodeDatagram))],
     schema: commandResultSchema,
   });
+  return isKnown(result);
 }
 
 async function resolveEndReason(

@@ -57,9 +57,12 @@ export function observeScan({
   return new Observable(subscriber => {
     const discovery = new HostDiscovery(target);
     let hasRepeatedQueries = false;
+    let hasUnsentQueries = false;
 
     function flushDiscovery(): void {
-      sendQueries(reader, scanId, discovery.takeQueries());
+      sendQueries(reader, scanId, discovery.takeQueries()).then(isSent => {
+        if (!isSent) hasUnsentQueries = true;
+      });
       const hosts = discovery.takeChangedHosts();
       if (hosts.length > 0) subscriber.next({ type: 'scanHost', hosts });
     }
@@ -84,7 +87,12 @@ export function observeScan({
     }
 
     function handleEnd(reason: ScanEndReason): void {
-      subscriber.next({ type: 'scanEnd', reason });
+      // A host that answers only queries would otherwise be reported as gone.
+      const isIncomplete = reason === 'completed' && hasUnsentQueries;
+      subscriber.next({
+        type: 'scanEnd',
+        reason: isIncomplete ? 'failed' : reason,
+      });
       subscriber.complete();
     }
 

@@ -121,13 +121,14 @@ export class TagScanner {
     if (!isKnown(results)) return { ...scan, status: 'failed' };
 
     const elapsedMs = scan.elapsedMs + POLL_INTERVAL_MS;
+    const readableResults = results.value.filter(result => result.recordBase64);
     const matchingResults = results.value.filter(
       result => address === undefined || result.address === address,
     );
     return {
       status: elapsedMs < durationMs ? 'scanning' : 'completed',
       elapsedMs,
-      advertisementCount: scan.advertisementCount + results.value.length,
+      advertisementCount: scan.advertisementCount + readableResults.length,
       detections: mergeDetections(scan.detections, matchingResults, elapsedMs),
     };
   }

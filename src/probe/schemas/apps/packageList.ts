@@ -10,6 +10,12 @@ export const packageNamesSchema = z.array(packageNameSchema);
 const optionalText = z.string().nullable().catch(null);
 const optionalNumber = z.number().nullable().catch(null);
 const optionalTime = z.number().max(MAX_TIME_MS).nullable().catch(null);
+// -1 has every bit set, and would exempt the app from the checks as a system app.
+const optionalFlags = z
+  .int32()
+  .refine(flags => flags !== -1)
+  .nullable()
+  .catch(null);
 
 /** `PackageInfo` read with no flags. An invalid field becomes `null`. */
 export const packageSchema = z.object({
@@ -18,7 +24,7 @@ export const packageSchema = z.object({
   versionCode: optionalNumber,
   firstInstallTime: optionalTime,
   lastUpdateTime: optionalTime,
-  flags: optionalNumber,
+  flags: optionalFlags,
   sourceDir: optionalText,
   enabled: z.boolean().nullable().catch(null),
   targetSdk: optionalNumber,

@@ -7,6 +7,8 @@ const sizeSchema = z.object({
   heightPx: z.int().positive(),
 });
 
+const MAX_FONT_SCALE = 10;
+
 const modeSchema = sizeSchema.extend({ refreshHz: z.number().positive() });
 
 export const displaySchema = z.object({
@@ -21,7 +23,7 @@ export const displaySchema = z.object({
   hdrTypes: defineFact(z.array(z.int())),
   maxLuminanceNits: positiveFact,
   isWideColorGamut: booleanFact,
-  fontScale: positiveFact,
+  fontScale: defineFact(z.number().positive().max(MAX_FONT_SCALE)),
   brightnessMode: integerFact,
   screenTimeoutMs: positiveFact,
 });

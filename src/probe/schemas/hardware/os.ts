@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { defineFact } from '../defineFact';
 import { positiveFact, textFact } from './fields';
+
+// 100 years.
+const MAX_UPTIME_MS = 3_155_760_000_000;
 
 export const osBuildSchema = z.object({
   device: textFact,
@@ -18,7 +22,7 @@ export const osBuildSchema = z.object({
 
 export const uptimeSchema = z.object({
   /** Includes deep sleep. */
-  elapsedRealtimeMs: positiveFact,
+  elapsedRealtimeMs: defineFact(z.number().positive().max(MAX_UPTIME_MS)),
   awakeTimeMs: positiveFact,
 });
 
