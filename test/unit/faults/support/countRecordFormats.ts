@@ -1,0 +1,6 @@
+import { readAllText } from '../../../support/sourceFiles';
+
+export function countRecordFormats() {
+  return readAllText('src', /\.tsx?$/).match(/const \w+: RecordFormat</g)!
+    .length;
+}
