@@ -22,6 +22,16 @@ body,
   outline: none;
 }
 
+/*
+ * Android keeps the layout of a covered screen. Under `display: none`, FlashList
+ * would measure each row as 0 high and mount the whole list to fill its window.
+ */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 /* Narrower windows, a tablet's included, are filled by the app. */
 @media (min-width: 880px) and (min-height: 500px) {
   body {

@@ -107,6 +107,16 @@ test('rows and progress show while the slow facts are pending', async ({
   expect(await getAppRows(preview).count()).toBeLessThan(60);
 });
 
+test('a list covered by App detail mounts no more rows', async ({
+  preview,
+}) => {
+  await preview.open();
+  await openAppList(preview);
+  await getAppRows(preview).first().click();
+  await expect(preview.app.getByTestId('app-hero')).toBeVisible();
+  expect(await preview.app.getByTestId('app-row').count()).toBeLessThan(60);
+});
+
 test('a read interrupted by leaving the tab finishes on return', async ({
   preview,
 }) => {
