@@ -18,18 +18,21 @@ import {
 } from '../../src/domain/apps/listedApp';
 import { groupPermissions } from '../../src/domain/apps/permissionGroups';
 import { getValueOrNull } from '../../src/domain/facts';
-import { packageSchema } from '../../src/probe/schemas/apps/packageList';
+import { detailsPageSchema } from '../../src/probe/schemas/apps/packageDetails';
+import { packageListSchema } from '../../src/probe/schemas/apps/packageList';
 import { assertEqual } from './support/assertEqual';
 
 const OVERLAY = 'android.permission.SYSTEM_ALERT_WINDOW';
 const NO_PACKAGES = { value: [] };
 
 export async function runChecks() {
-  const rawPackage = packageSchema.parse({
-    packageName: 'org.example.film',
-    flags: 0,
-    firstInstallTime: Date.UTC(2025, 0, 2),
-  });
+  const rawPackage = packageListSchema.parse([
+    {
+      packageName: 'org.example.film',
+      flags: 0,
+      firstInstallTime: Date.UTC(2025, 0, 2),
+    },
+  ])[0]!;
   const roleIndex = createRoleIndex(
     {
       launcherPackages: NO_PACKAGES,
@@ -40,24 +43,29 @@ export async function runChecks() {
     },
     NO_PACKAGES,
   );
-  const details = createAppDetails(
-    {
-      permissions: {
-        value: {
-          grantedNames: ['android.permission.CAMERA'],
-          deniedNames: [OVERLAY],
-          appOpModes: { [OVERLAY]: { value: 0 } },
-        },
+  const rawDetails = {
+    permissions: {
+      value: {
+        grantedNames: ['android.permission.CAMERA'],
+        deniedNames: [OVERLAY],
+        appOpModes: { [OVERLAY]: { value: 0 } },
       },
-      installSource: {
-        value: {
-          installer: 'org.fdroid.fdroid',
-          initiator: null,
-          packageSource: null,
-        },
-      },
-      signing: { missing: 'error' },
     },
+    installSource: {
+      value: {
+        installer: 'org.fdroid.fdroid',
+        initiator: null,
+        packageSource: null,
+      },
+    },
+    signing: { missing: 'error' },
+  };
+  const detailsPage = detailsPageSchema.parse({
+    packages: { [rawPackage.packageName]: { value: rawDetails } },
+    protectionLevels: {},
+  });
+  const details = createAppDetails(
+    getValueOrNull(detailsPage.packages[rawPackage.packageName]!)!,
     {},
     false,
   );

@@ -54,15 +54,19 @@ export const labelPageSchema = z.object({
   packages: z.record(z.string(), defineFact(z.string())),
 });
 
-export const detailsPageSchema = z.object({
-  packages: z.record(z.string(), defineFact(packageDetailsSchema)),
-  /** By permission name; `absent` for one that nothing on this phone defines. */
-  protectionLevels: countFactsByName,
-});
+export const detailsPageSchema = z.compile(
+  z.object({
+    packages: z.record(z.string(), defineFact(packageDetailsSchema)),
+    /** By permission name; `absent` for one that nothing on this phone defines. */
+    protectionLevels: countFactsByName,
+  }),
+);
 
-export const sizePageSchema = z.object({
-  packages: z.record(z.string(), defineFact(packageSizeSchema)),
-});
+export const sizePageSchema = z.compile(
+  z.object({
+    packages: z.record(z.string(), defineFact(packageSizeSchema)),
+  }),
+);
 
 export const componentCountsSchema = z.object({
   activities: countFact,

@@ -32,10 +32,15 @@ export const packageSchema = z.object({
   uid: optionalNumber,
 });
 
-/** An entry with no valid package name becomes `null`. */
-export const packageListSchema = z
-  .array(packageSchema.nullable().catch(null))
-  .refine(entries => entries.length === 0 || entries.some(Boolean));
+/**
+ * An entry with no valid package name becomes `null`. Without a JIT, a compiled
+ * schema parses a long list several times faster.
+ */
+export const packageListSchema = z.compile(
+  z
+    .array(packageSchema.nullable().catch(null))
+    .refine(entries => entries.length === 0 || entries.some(Boolean)),
+);
 
 /** `packageInfo` is `absent` when Android finds no such package. */
 export const packageLookupSchema = z.object({
