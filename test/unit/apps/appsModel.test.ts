@@ -7,6 +7,7 @@ import {
   type AppQuery,
   createSearchIndex,
   EMPTY_QUERY,
+  type EntryCache,
   getFilterCount,
   searchApps,
 } from '../../../src/components/screens/Apps/appsModel';
@@ -117,4 +118,35 @@ test.each([
 
 test('apps left out for an unread fact are counted', () => {
   expect(runQuery({ filterIds: ['overlay'] }).result.unreadCount).toBe(1);
+});
+
+describe('an index built with the entry cache of an earlier one', () => {
+  let entryCache: EntryCache;
+
+  function indexApp(app: InstalledApp, filters = FILTERS) {
+    return createSearchIndex([app], filters, DEFAULT_SORT_ORDER, entryCache)
+      .entries[0]!;
+  }
+
+  beforeEach(() => {
+    entryCache = new Map();
+  });
+
+  test('reuses the entry of an unchanged app', () => {
+    const earlierEntry = indexApp(apps[1]!);
+    expect(indexApp(apps[1]!)).toBe(earlierEntry);
+  });
+
+  test('has the new label of a changed app', () => {
+    indexApp(apps[1]!);
+    expect(indexApp({ ...apps[1]!, label: 'Okapi' }).normalizedLabel).toBe(
+      'okapi',
+    );
+  });
+
+  test('matches an unchanged app against new filters', () => {
+    indexApp(apps[1]!);
+    const filters = [{ id: 'any', label: 'any', matchApp: () => true }];
+    expect(indexApp(apps[1]!, filters).matchedFilterIds).toEqual(['any']);
+  });
 });

@@ -27,9 +27,14 @@ export interface IndexEntry {
   normalizedLabel: string;
   searchText: string;
   scope: 'user' | 'system' | null;
+  /** The filters that the two lists of ids were computed from. */
+  filters: readonly AppFilter[];
   matchedFilterIds: string[];
   unreadFilterIds: string[];
 }
+
+/** The latest entry of each package. */
+export type EntryCache = Map<string, IndexEntry>;
 
 export interface SearchResult {
   apps: InstalledApp[];
@@ -52,34 +57,62 @@ function findScope({ isSystem }: InstalledApp): IndexEntry['scope'] {
   return isSystem ? 'system' : 'user';
 }
 
+function createIndexEntry(
+  app: InstalledApp,
+  filters: readonly AppFilter[],
+): IndexEntry {
+  const normalizedLabel = normalizeSearchText(app.label);
+  const matchedFilterIds: string[] = [];
+  const unreadFilterIds: string[] = [];
+  for (const { id, matchApp } of filters) {
+    const isMatch = matchApp(app);
+    if (isMatch) matchedFilterIds.push(id);
+    if (isMatch === null) unreadFilterIds.push(id);
+  }
+  return {
+    app,
+    normalizedLabel,
+    searchText: `${normalizedLabel} ${app.packageName.toLowerCase()}`,
+    scope: findScope(app),
+    filters,
+    matchedFilterIds,
+    unreadFilterIds,
+  };
+}
+
+function getIndexEntry(
+  app: InstalledApp,
+  filters: readonly AppFilter[],
+  entryCache: EntryCache,
+): IndexEntry {
+  let entry = entryCache.get(app.packageName);
+  if (entry?.app !== app || entry.filters !== filters) {
+    entry = createIndexEntry(app, filters);
+    entryCache.set(app.packageName, entry);
+  }
+  return entry;
+}
+
 /** Does the work that does not depend on the query, so a keystroke need not. */
 export function createSearchIndex(
   apps: readonly InstalledApp[],
   filters: readonly AppFilter[],
   sortOrder: SortOrder,
+  entryCache: EntryCache = new Map(),
 ): SearchIndex {
-  const unreadFilterIds = new Set<string>();
-  const entries = apps.map(app => {
-    const normalizedLabel = normalizeSearchText(app.label);
-    const entry: IndexEntry = {
-      app,
-      normalizedLabel,
-      searchText: `${normalizedLabel} ${app.packageName.toLowerCase()}`,
-      scope: findScope(app),
-      matchedFilterIds: [],
-      unreadFilterIds: [],
-    };
-    for (const { id, matchApp } of filters) {
-      const isMatch = matchApp(app);
-      if (isMatch) entry.matchedFilterIds.push(id);
-      if (isMatch === null) {
-        entry.unreadFilterIds.push(id);
-        unreadFilterIds.add(id);
-      }
-    }
-    return entry;
-  });
-  return { entries: sortEntries(entries, sortOrder), unreadFilterIds };
+  const entries = apps.map(app => getIndexEntry(app, filters, entryCache));
+  const unreadEntries = entries.filter(
+    entry => entry.unreadFilterIds.length > 0,
+  );
+  const unreadFilterIds = filters
+    .map(filter => filter.id)
+    .filter(id =>
+      unreadEntries.some(entry => entry.unreadFilterIds.includes(id)),
+    );
+  return {
+    entries: sortEntries(entries, sortOrder),
+    unreadFilterIds: new Set(unreadFilterIds),
+  };
 }
 
 export function searchApps(

@@ -6,7 +6,7 @@ import { LoadingBlocks } from '../../common/LoadingBlocks';
 import { MessageCard } from '../../common/MessageCard';
 import { ScreenLayout } from '../../common/ScreenLayout';
 import { DEFAULT_SORT_ORDER } from './appSorting';
-import { createSearchIndex, EMPTY_QUERY, searchApps } from './appsModel';
+import { EMPTY_QUERY, searchApps } from './appsModel';
 import { AppRows } from './components/AppRows';
 import { ListNotices } from './components/ListNotices';
 import { QueryControls } from './components/QueryControls';
@@ -14,6 +14,7 @@ import { ReadProgress } from './components/ReadProgress';
 import { SortMenu } from './components/SortMenu';
 import { VendorPermissionNotice } from './components/VendorPermissionNotice';
 import { useAppFilters } from './useAppFilters';
+import { useSearchIndex } from './useSearchIndex';
 
 const SKELETON_HEIGHTS = Array<number>(7).fill(70);
 
@@ -25,10 +26,7 @@ export default function AppsScreen(): ReactElement {
   const [query, setQuery] = useState(EMPTY_QUERY);
 
   const apps = snapshot && getValueOrNull(snapshot.list.apps);
-  const index = useMemo(
-    () => createSearchIndex(apps ?? [], filters, sortOrder),
-    [apps, filters, sortOrder],
-  );
+  const index = useSearchIndex(apps, filters, sortOrder);
   const appliedQuery = useDeferredValue(query);
   const result = useMemo(
     () => searchApps(index, appliedQuery),
