@@ -17,7 +17,8 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en: { ...en }, es: { ...es }, pt: { ...pt } },
+    // Metro evaluates a namespace on first access; a spread would access all.
+    resources: { en, es, pt },
     initAsync: false,
     // React Native renders plain text, so HTML escaping would corrupt values.
     interpolation: { escapeValue: false },
