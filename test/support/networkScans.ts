@@ -52,12 +52,15 @@ export function createScan(overrides: Partial<ScanResult> = {}): ScanResult {
 }
 
 /** Returns the storage entries of daily scans. `day-1` is the oldest. */
-export function createSavedScanEntries(count: number): Record<string, string> {
+export function createSavedScanEntries(
+  count: number,
+  hosts: NetworkHost[] = [createHost(1), createHost(12)],
+): Record<string, string> {
   const entries = Array.from({ length: count }, (_, index) => {
     const data = createScan({
       id: `day-${index + 1}`,
       startedAt: new Date(Date.UTC(2026, 2, index + 1, 12)).toISOString(),
-      hosts: [createHost(1), createHost(12)],
+      hosts,
     });
     return [`scan/${data.id}`, JSON.stringify({ version: 1, data })];
   });
