@@ -38,7 +38,10 @@ async function checkJarSignature() {
     'validUntil',
   );
   assertEqual(
-    matchFingerprint(DEFAULT_CERTIFICATE.sha256.toUpperCase(), signing),
+    matchFingerprint(
+      `SHA256: ${DEFAULT_CERTIFICATE.sha256.toUpperCase()}`,
+      signing,
+    ),
     'signer',
     'fingerprint match',
   );

@@ -45,6 +45,27 @@ test.each([
     `Signer #1 certificate SHA-256 digest: ${CURRENT}`,
     'signer',
   ],
+  [
+    "the label of keytool's list",
+    `Certificate fingerprint (SHA-256): ${'AB:'.repeat(31)}AB`,
+    'signer',
+  ],
+  [
+    "keytool's whole output",
+    `Certificate fingerprints:\n\t SHA1: ${'01:'.repeat(19)}01\n\t SHA256: ${'AB:'.repeat(31)}AB\nSignature algorithm name: SHA256withRSA`,
+    'signer',
+  ],
+  [
+    "apksigner's whole output on one line",
+    `Signer #1 certificate DN: CN=Maps Signer #1 certificate SHA-256 digest: ${CURRENT} Signer #1 certificate SHA-1 digest: ${'01'.repeat(20)}`,
+    'signer',
+  ],
+  [
+    'the key of assetlinks.json',
+    `"sha256_cert_fingerprints": ["${'AB:'.repeat(31)}AB"]`,
+    'signer',
+  ],
+  ['a label and one byte too many', `SHA256: ${'AB:'.repeat(32)}AB`, 'invalid'],
   ['a key from before the rotation', EARLIER, 'earlierKey'],
   ['one different digit', `${CURRENT.slice(0, -1)}0`, 'none'],
   ['only a prefix', CURRENT.slice(0, 40), 'invalid'],

@@ -3,8 +3,9 @@ import type { ApkSigning } from './apkSigning';
 export type FingerprintMatch =
   'empty' | 'invalid' | 'signer' | 'earlierKey' | 'none';
 
-// keytool and apksigner print "SHA256:" and "SHA-256 digest:" before the value.
-const ALGORITHM_LABEL = /^.*?sha-?256( digest| fingerprint)?\s*[:=]/;
+// Such as "SHA256:", "(SHA-256):", "SHA-256 digest:" or assetlinks.json's key.
+const LABELED_FINGERPRINT =
+  /sha-?256[^:=]{0,24}[:=][\s["']*((?:[0-9a-f]{2}[\s:\u200b-]*){31}[0-9a-f]{2})(?!:?[0-9a-f])/g;
 const SEPARATORS = /[\s:\u200b-]/g;
 const SHA256_HEX = /^[0-9a-f]{64}$/;
 
@@ -19,17 +20,26 @@ export function areSameFingerprints(left: string[], right: string[]): boolean {
   );
 }
 
+/** Reads a bare fingerprint, or each labeled one in a tool's output. */
+function parseFingerprints(pastedText: string): string[] {
+  const text = pastedText.toLowerCase();
+  const labeledValues = Array.from(
+    text.matchAll(LABELED_FINGERPRINT),
+    ([, value = '']) => value,
+  );
+  return [text, ...labeledValues]
+    .map(value => value.replace(SEPARATORS, ''))
+    .filter(value => SHA256_HEX.test(value));
+}
+
 export function matchFingerprint(
   pastedText: string,
   { signers, lineageSha256 }: ApkSigning,
 ): FingerprintMatch {
-  const fingerprint = pastedText
-    .trim()
-    .toLowerCase()
-    .replace(ALGORITHM_LABEL, '')
-    .replace(SEPARATORS, '');
-  if (fingerprint === '') return 'empty';
-  if (!SHA256_HEX.test(fingerprint)) return 'invalid';
-  if (listFingerprints(signers).includes(fingerprint)) return 'signer';
-  return lineageSha256.includes(fingerprint) ? 'earlierKey' : 'none';
+  if (pastedText.trim() === '') return 'empty';
+  const fingerprints = parseFingerprints(pastedText);
+  if (fingerprints.length === 0) return 'invalid';
+  const isPasted = (sha256: string) => fingerprints.includes(sha256);
+  if (listFingerprints(signers).some(isPasted)) return 'signer';
+  return lineageSha256.some(isPasted) ? 'earlierKey' : 'none';
 }
