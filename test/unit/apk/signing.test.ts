@@ -129,3 +129,18 @@ test('does not fall back from a malformed scheme to an older one', async () => {
     signers: [],
   });
 });
+
+test('reads a v1 block whose lengths are indefinite', async () => {
+  const block = buildPkcs7(FIRST);
+  const contentType = block.subarray(4, 15);
+  const signedDataFields = block.subarray(23);
+  const indefiniteBlock = Uint8Array.of(
+    ...[0x30, 0x80, ...contentType],
+    ...[0xa0, 0x80, 0x30, 0x80, ...signedDataFields],
+    ...[0, 0, 0, 0, 0, 0],
+  );
+  const entries = createJarEntries(indefiniteBlock);
+  expect(await readFingerprints({ schemes: [], entries })).toEqual([
+    FIRST.sha256,
+  ]);
+});

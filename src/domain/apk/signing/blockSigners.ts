@@ -1,4 +1,3 @@
-import { parseAsn1 } from '../../asn1';
 import {
   calculateFingerprint,
   describeCertificate,
@@ -55,7 +54,7 @@ export function parseBlockSigners(
       result.lineageSha256.push(...parseLineage(attributes));
     }
     const { bytes } = certificates.readField();
-    result.signers.push(describeCertificate(parseAsn1(bytes), bytes));
+    result.signers.push(describeCertificate(bytes));
   }
   return result;
 }

@@ -1,27 +1,14 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { sha1 } from '@noble/hashes/legacy.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import {
-  type AsnType,
-  BaseStringBlock,
-  Integer,
-  ObjectIdentifier,
-  UTCTime,
-} from 'asn1js';
+import { UTCTime } from 'asn1js';
 import { enforceLimit, LIMITS } from '../limits';
-import { hasContextTag, listChildNodes } from '../../asn1';
-
-const ATTRIBUTE_NAME_BY_OID = new Map([
-  ['2.5.4.3', 'CN'],
-  ['2.5.4.6', 'C'],
-  ['2.5.4.7', 'L'],
-  ['2.5.4.8', 'ST'],
-  ['2.5.4.10', 'O'],
-  ['2.5.4.11', 'OU'],
-  ['1.2.840.113549.1.9.1', 'EMAILADDRESS'],
-]);
-
-const LEADING_ZERO_BYTES = /^(00)+/;
+import {
+  Asn1Document,
+  type Asn1Element,
+  type ExpectedElement,
+} from './Asn1Document';
+import { formatDistinguishedName } from './distinguishedName';
 
 /** The digests are lower-case hex, over the certificate's bytes as stored. */
 export interface SignerCertificate {
@@ -35,52 +22,29 @@ export interface SignerCertificate {
 
 type CertificateFields = Record<
   'serialNumber' | 'issuer' | 'validity' | 'subject',
-  AsnType | undefined
+  ExpectedElement
 >;
 
-export function getCertificateFields(certificate: AsnType): CertificateFields {
-  const fields = listChildNodes(listChildNodes(certificate)[0]);
-  const hasVersion = hasContextTag(fields[0], 0);
+export function getCertificateFields(
+  document: Asn1Document,
+  certificate: Asn1Element,
+): CertificateFields {
+  const [tbsCertificate] = document.listChildren(certificate);
+  const fields = document.listChildren(tbsCertificate);
+  const hasVersion = fields[0]?.contextTag === 0;
   const [serialNumber, , issuer, validity, subject] = fields.slice(
     hasVersion ? 1 : 0,
   );
   return { serialNumber, issuer, validity, subject };
 }
 
-function formatNameAttribute(attribute: AsnType): string {
-  const [type, value] = listChildNodes(attribute);
-  if (!(type instanceof ObjectIdentifier) || value === undefined) {
-    throw new RangeError('Expected an attribute type and value');
-  }
-  const oid = type.getValue();
-  const text =
-    value instanceof BaseStringBlock
-      ? value.getValue()
-      : `#${toHex(value.valueBeforeDecodeView)}`;
-  return `${ATTRIBUTE_NAME_BY_OID.get(oid) ?? oid}=${text}`;
-}
-
-/** Formats an X.500 name in the order of `apksigner` and `keytool`. */
-export function formatDistinguishedName(name: AsnType | undefined): string {
-  return listChildNodes(name)
-    .map(attributes =>
-      listChildNodes(attributes).map(formatNameAttribute).join(' + '),
-    )
-    .reverse()
-    .join(', ');
-}
-
-export function formatSerialNumber(serialNumber: AsnType | undefined): string {
-  if (!(serialNumber instanceof Integer))
-    throw new RangeError('Expected an INTEGER serial number');
-  return toHex(serialNumber.valueBlock.valueHexView).replace(
-    LEADING_ZERO_BYTES,
-    '',
-  );
-}
-
-// GeneralizedTime is a subclass of UTCTime.
-function getTimestamp(time: AsnType | undefined): number | null {
+function getTimestamp(
+  document: Asn1Document,
+  element: ExpectedElement,
+): number | null {
+  if (element === undefined || element.isConstructed) return null;
+  const time = document.decodeValue(element);
+  // GeneralizedTime is a subclass of UTCTime.
   const timestamp = time instanceof UTCTime ? time.toDate().getTime() : NaN;
   return Number.isNaN(timestamp) ? null : timestamp;
 }
@@ -90,17 +54,15 @@ export function calculateFingerprint(certificateBytes: Uint8Array): string {
   return toHex(sha256(certificateBytes));
 }
 
-export function describeCertificate(
-  certificate: AsnType,
-  storedBytes: Uint8Array,
-): SignerCertificate {
-  const { validity, subject } = getCertificateFields(certificate);
-  const [notBefore, notAfter] = listChildNodes(validity);
+export function describeCertificate(bytes: Uint8Array): SignerCertificate {
+  const document = new Asn1Document(bytes);
+  const { validity, subject } = getCertificateFields(document, document.root);
+  const [notBefore, notAfter] = document.listChildren(validity);
   return {
-    sha256: calculateFingerprint(storedBytes),
-    sha1: toHex(sha1(storedBytes)),
-    subject: formatDistinguishedName(subject),
-    validFrom: getTimestamp(notBefore),
-    validUntil: getTimestamp(notAfter),
+    sha256: calculateFingerprint(bytes),
+    sha1: toHex(sha1(bytes)),
+    subject: formatDistinguishedName(document, subject),
+    validFrom: getTimestamp(document, notBefore),
+    validUntil: getTimestamp(document, notAfter),
   };
 }

@@ -1,15 +1,16 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import { enforceLimit, LIMITS } from '../limits';
 import type { ZipEntry } from '../zip/directoryRecords';
 import { getEntryReadSize, type ZipArchive } from '../zip/ZipArchive';
-import { hasContextTag, listChildNodes, parseAsn1 } from '../../asn1';
+import { Asn1Document, type ExpectedElement } from './Asn1Document';
 import {
   describeCertificate,
-  formatDistinguishedName,
-  formatSerialNumber,
   getCertificateFields,
   type SignerCertificate,
 } from './certificate';
+import { formatDistinguishedName } from './distinguishedName';
 
+const LEADING_ZERO_BYTES = /^(00)+/;
 const BLOCK_FILE_EXTENSION = /\.(RSA|DSA|EC)$/;
 
 /** Lists the v1 signature block files. Android ignores one without its `.SF` file. */
@@ -27,36 +28,41 @@ export function listSignatureBlockFiles(entries: ZipEntry[]): ZipEntry[] {
   });
 }
 
-/** Finds the certificate that the first `SignerInfo` of a PKCS #7 block names. */
-function parseSignatureBlock(bytes: Uint8Array): SignerCertificate {
-  const [, content] = listChildNodes(parseAsn1(bytes));
-  const signedData = listChildNodes(listChildNodes(content)[0]);
-  const certificates = listChildNodes(
-    signedData.find(node => hasContextTag(node, 0)),
+function formatSerialNumber(
+  document: Asn1Document,
+  serialNumber: ExpectedElement,
+): string {
+  return toHex(document.getContent(serialNumber)).replace(
+    LEADING_ZERO_BYTES,
+    '',
   );
-  const [signerInfo] = listChildNodes(signedData[signedData.length - 1]);
-  const [issuer, serialNumber] = listChildNodes(listChildNodes(signerInfo)[1]);
+}
 
-  const expectedSerialNumber = formatSerialNumber(serialNumber);
-  const candidates = certificates.filter(
-    candidate =>
-      formatSerialNumber(getCertificateFields(candidate).serialNumber) ===
-      expectedSerialNumber,
-  );
+/** Finds the certificate that the first `SignerInfo` of a PKCS #7 block names. */
+function findSignerCertificate(document: Asn1Document): ExpectedElement {
+  const [, content] = document.listChildren(document.root);
+  const [signedData] = document.listChildren(content);
+  const fields = document.listChildren(signedData);
+  const [signerInfo] = document.listChildren(fields[fields.length - 1]);
+  const [, signerId] = document.listChildren(signerInfo);
+  const [signerIssuer, signerSerialNumber] = document.listChildren(signerId);
+
+  const expectedSerialNumber = formatSerialNumber(document, signerSerialNumber);
+  const candidates = document
+    .listChildren(fields.find(({ contextTag }) => contextTag === 0))
+    .filter(certificate => {
+      const { serialNumber } = getCertificateFields(document, certificate);
+      return (
+        formatSerialNumber(document, serialNumber) === expectedSerialNumber
+      );
+    });
   // Signing tools re-encode the issuer, so it only settles a shared serial number.
-  const certificate =
-    candidates.length === 1
-      ? candidates[0]
-      : candidates.find(
-          candidate =>
-            formatDistinguishedName(getCertificateFields(candidate).issuer) ===
-            formatDistinguishedName(issuer),
-        );
-  if (certificate === undefined)
-    throw new RangeError(
-      `No certificate has serial number ${expectedSerialNumber}`,
-    );
-  return describeCertificate(certificate, certificate.valueBeforeDecodeView);
+  if (candidates.length === 1) return candidates[0];
+  const expectedIssuer = formatDistinguishedName(document, signerIssuer);
+  return candidates.find(certificate => {
+    const { issuer } = getCertificateFields(document, certificate);
+    return formatDistinguishedName(document, issuer) === expectedIssuer;
+  });
 }
 
 export async function readJarSigners(
@@ -67,7 +73,9 @@ export async function readJarSigners(
   const signers: SignerCertificate[] = [];
   for (const entry of blockFiles) {
     enforceLimit(LIMITS.signatureFileSize, getEntryReadSize(entry));
-    signers.push(parseSignatureBlock(await archive.readEntry(entry)));
+    const document = new Asn1Document(await archive.readEntry(entry));
+    const certificate = findSignerCertificate(document);
+    signers.push(describeCertificate(document.getEncoding(certificate)));
   }
   return signers;
 }
