@@ -69,7 +69,10 @@ export function sliceSource(
   };
 }
 
-/** Reads at least `bufferSize` bytes at a time, since each read is a native call. */
+/**
+ * Reads at least `bufferSize` bytes at a time, since each read is a native call.
+ * Near the end of `source`, where a zip's directory is, it extends backwards.
+ */
 export function createBufferedSource(
   source: ByteSource,
   bufferSize: number,
@@ -83,12 +86,10 @@ export function createBufferedSource(
         offset < bufferOffset ||
         offset + length > bufferOffset + buffer.length
       ) {
-        const readLength = Math.min(
-          Math.max(length, bufferSize),
-          source.size - offset,
-        );
-        buffer = await source.readRange(offset, readLength);
-        bufferOffset = offset;
+        const readLength = Math.min(Math.max(length, bufferSize), source.size);
+        const readOffset = Math.min(offset, source.size - readLength);
+        buffer = await source.readRange(readOffset, readLength);
+        bufferOffset = readOffset;
       }
       return sliceBytes(buffer, offset - bufferOffset, length);
     },

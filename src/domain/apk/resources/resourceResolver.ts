@@ -1,4 +1,4 @@
-import { type ByteSource, createBufferedSource } from '../byteSource';
+import type { ByteSource } from '../byteSource';
 import { RESOURCE_TABLE_ENTRY_NAME } from '../entryNames';
 import { rethrowUnlessMalformed } from '../InvalidApkError';
 import { enforceLimit, LIMITS } from '../limits';
@@ -6,7 +6,6 @@ import { getEntryReadSize, type ZipArchive } from '../zip/ZipArchive';
 import { ResourceTable } from './ResourceTable';
 import type { ResolvedValue } from './typedValue';
 
-const TABLE_BUFFER_SIZE = 2048;
 const FRAMEWORK_PACKAGE_ID = 0x01;
 
 export type ResourceResolver = (resourceId: number) => Promise<ResolvedValue>;
@@ -30,11 +29,7 @@ async function openResourceTable(
   if (entry === null) return null;
   if (entry.isDeflated)
     enforceLimit(LIMITS.deflatedResourceTableSize, getEntryReadSize(entry));
-  const source = createBufferedSource(
-    await archive.openEntry(entry),
-    TABLE_BUFFER_SIZE,
-  );
-  return new ResourceTable(limitReadCount(source));
+  return new ResourceTable(limitReadCount(await archive.openEntry(entry)));
 }
 
 /** Opens the resource table on first use. A damaged table resolves to `null`. */

@@ -22,6 +22,8 @@ const LOCAL_HEADER_SIZE = 30;
 const FIRST_PAGE_SIZE = 8 * 1024;
 // This holds the largest possible record: a header and three 64 kB fields.
 const MAX_PAGE_SIZE = 200 * 1024;
+// Passing a chunk of the resource table costs one read of this size.
+const FILE_BUFFER_SIZE = 2048;
 const DEFLATED_BUFFER_SIZE = 64 * 1024;
 
 /** A zip file whose directory is read in pages, only as far as a lookup needs. */
@@ -39,9 +41,10 @@ export class ZipArchive {
 
   /** Entries that `isNameSelected` rejects are invisible to every method. */
   static async open(
-    source: ByteSource,
+    file: ByteSource,
     isNameSelected: EntryNameFilter,
   ): Promise<ZipArchive> {
+    const source = createBufferedSource(file, FILE_BUFFER_SIZE);
     const directory = await refuseIfMalformed(
       readDirectoryLocation(source),
       'damagedZip',
