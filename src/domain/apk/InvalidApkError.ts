@@ -6,7 +6,9 @@ export type InvalidApkReason =
   | 'duplicateEntry'
   | 'noManifest'
   | 'damagedManifest'
+  | 'appBundle'
   | 'noBaseApk'
+  | 'severalApps'
   | 'sizeLimit'
   | 'countLimit'
   | 'nestingLimit';

@@ -38,6 +38,16 @@ export function listBaseCandidates(apkEntries: ZipEntry[]): ZipEntry[] {
     .slice(0, MAX_BASE_CANDIDATE_COUNT);
 }
 
+/** Lists the other candidates whose names could equally be that of a base. */
+export function listAlternativeBases(
+  candidates: ZipEntry[],
+  baseEntry: ZipEntry,
+): ZipEntry[] {
+  return candidates
+    .slice(candidates.indexOf(baseEntry) + 1)
+    .filter(entry => getBaseRank(entry) === getBaseRank(baseEntry));
+}
+
 export function describeBundle(
   apkEntries: ZipEntry[],
   baseEntry: ZipEntry,

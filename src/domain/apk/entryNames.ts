@@ -1,5 +1,6 @@
 export const MANIFEST_ENTRY_NAME = 'AndroidManifest.xml';
 export const RESOURCE_TABLE_ENTRY_NAME = 'resources.arsc';
+export const APP_BUNDLE_ENTRY_NAME = 'BundleConfig.pb';
 
 const LOWER_CASE_MASK = 0x202020;
 
@@ -11,9 +12,9 @@ function encodeSuffix(suffix: string): number {
   );
 }
 
-// The resource table, v1 signature files, native libraries and a bundle's APKs.
+// The resource table, v1 signature files, native libraries and bundle contents.
 const RELEVANT_SUFFIXES = new Set(
-  ['rsc', 'rsa', 'dsa', '.ec', '.sf', '.so', 'apk'].map(encodeSuffix),
+  ['rsc', 'rsa', 'dsa', '.ec', '.sf', '.so', 'apk', '.pb'].map(encodeSuffix),
 );
 
 /**

@@ -1,5 +1,5 @@
 import type { ByteSource } from './byteSource';
-import { isEntryNameRelevant } from './entryNames';
+import { isEntryNameRelevant, RESOURCE_TABLE_ENTRY_NAME } from './entryNames';
 import { refuseIfMalformed } from './InvalidApkError';
 import {
   type ApplicationFlags,
@@ -31,6 +31,7 @@ interface ApkManifest extends ApkSummary {
 
 export interface Apk extends ApkManifest {
   abis: string[];
+  isResourceTableCompressed: boolean;
   signing: ApkSigning;
 }
 
@@ -82,8 +83,10 @@ export async function readApk(
     readManifestFields(manifest),
     'damagedManifest',
   );
+  const resourceTable = await archive.findEntry(RESOURCE_TABLE_ENTRY_NAME);
   return {
     abis: listAbis(entries),
+    isResourceTableCompressed: resourceTable?.isDeflated ?? false,
     signing: await readSigning(archive, deviceSdk),
     ...manifestFields,
   };

@@ -1,13 +1,15 @@
 import {
   type Bundle,
   describeBundle,
+  listAlternativeBases,
   listApkEntries,
   listBaseCandidates,
   listSplitAbis,
 } from './bundle';
 import { assertRange, type ByteSource, sliceSource } from './byteSource';
-import { MANIFEST_ENTRY_NAME } from './entryNames';
+import { APP_BUNDLE_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './entryNames';
 import { InvalidApkError, refuseIfMalformed } from './InvalidApkError';
+import { ManifestDocument } from './manifest/ManifestDocument';
 import {
   type Apk,
   type ApkSummary,
@@ -46,8 +48,9 @@ async function findBundleEntries(
 ): Promise<ZipEntry[] | null> {
   if ((await archive.findEntry(MANIFEST_ENTRY_NAME)) !== null) return null;
   const apkEntries = listApkEntries(await archive.listEntries());
-  if (apkEntries.length === 0) throw new InvalidApkError('noManifest');
-  return apkEntries;
+  if (apkEntries.length > 0) return apkEntries;
+  const isAppBundle = (await archive.findEntry(APP_BUNDLE_ENTRY_NAME)) !== null;
+  throw new InvalidApkError(isAppBundle ? 'appBundle' : 'noManifest');
 }
 
 async function openBundleEntry(
@@ -62,21 +65,53 @@ async function openBundleEntry(
   return options.inflateRange({ offset, compressedSize, size });
 }
 
+async function openInnerApk(
+  archive: ZipArchive,
+  entry: ZipEntry,
+  options: ReadOptions,
+): Promise<ZipArchive> {
+  const source = await refuseIfMalformed(
+    openBundleEntry(archive, entry, options),
+    'damagedZip',
+  );
+  const innerArchive = await openArchive(source);
+  if ((await findBundleEntries(innerArchive)) !== null)
+    throw new InvalidApkError('nestingLimit');
+  return innerArchive;
+}
+
+// Otherwise a zip of unrelated APKs would be shown as its first app, with splits.
+async function assertSamePackage(
+  archive: ZipArchive,
+  entries: ZipEntry[],
+  expectedPackageName: string,
+  options: ReadOptions,
+): Promise<void> {
+  for (const entry of entries) {
+    const innerArchive = await openInnerApk(archive, entry, options);
+    const { packageName } = await ManifestDocument.open(innerArchive);
+    if (packageName !== expectedPackageName)
+      throw new InvalidApkError('severalApps');
+  }
+}
+
 async function readBundle(
   archive: ZipArchive,
   apkEntries: ZipEntry[],
   options: ReadOptions,
 ): Promise<ApkFile> {
-  for (const entry of listBaseCandidates(apkEntries)) {
-    const source = await refuseIfMalformed(
-      openBundleEntry(archive, entry, options),
-      'damagedZip',
-    );
-    const innerArchive = await openArchive(source);
-    if ((await findBundleEntries(innerArchive)) !== null)
-      throw new InvalidApkError('nestingLimit');
+  const candidates = listBaseCandidates(apkEntries);
+  for (const entry of candidates) {
+    const innerArchive = await openInnerApk(archive, entry, options);
     const apk = await readApk(innerArchive, options.deviceSdk);
     if (apk.splitName !== null) continue;
+    const alternativeBases = listAlternativeBases(candidates, entry);
+    await assertSamePackage(
+      archive,
+      alternativeBases,
+      apk.packageName,
+      options,
+    );
     const bundle = describeBundle(apkEntries, entry);
     const abis = [...new Set([...apk.abis, ...listSplitAbis(bundle)])].sort();
     return { apk: { ...apk, abis }, bundle, sizeBytes: archive.source.size };

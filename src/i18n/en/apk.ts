@@ -45,6 +45,10 @@ export const apk = {
       'It is a zip archive, but it holds no app: AndroidManifest.xml is missing.',
     damagedManifest:
       'The part that describes the app, AndroidManifest.xml, is damaged.',
+    appBundle:
+      'It is an Android App Bundle (.aab), from which a store makes APKs. Phones cannot install it.',
+    severalApps:
+      'The archive holds several different apps. Extract it, then pick each APK.',
     noBaseApk:
       'The bundle holds parts of an app, but Sonda found no base APK among them.',
     sizeLimit:
@@ -91,6 +95,8 @@ export const apk = {
         'Android did not say whether this app is installed, or which version.',
     },
     refused: 'Unlikely to install',
+    refusedCaption:
+      'Android would probably refuse this file, as explained below.',
     addedCount_one: '{{total}} permission added',
     addedCount_other: '{{total}} permissions added',
     removedCount_one: '{{total}} permission removed',
@@ -155,6 +161,16 @@ export const apk = {
     unsigned: {
       title: 'Not signed',
       message: 'Android installs only signed files.',
+    },
+    v1SignatureOnly: {
+      title: 'An outdated signature',
+      message:
+        'It has only a v1 signature. Apps made for Android 11 or later need v2 or later.',
+    },
+    compressedResources: {
+      title: 'Packaged incorrectly',
+      message:
+        'Its resources.arsc is compressed, which is not allowed in apps made for Android 11 or later.',
     },
     testOnly: {
       title: 'A test build',

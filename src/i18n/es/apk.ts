@@ -48,6 +48,10 @@ export const apk: Translation<typeof english> = {
       'Es un archivo zip, pero no contiene ninguna app: falta AndroidManifest.xml.',
     damagedManifest:
       'La parte que describe la app, AndroidManifest.xml, está dañada.',
+    appBundle:
+      'Es un Android App Bundle (.aab), con el que una tienda genera los APK. Los teléfonos no pueden instalarlo.',
+    severalApps:
+      'El archivo contiene varias apps distintas. Extráelo y elige cada APK.',
     noBaseApk:
       'El conjunto contiene partes de una app, pero Sonda no encontró el APK base.',
     sizeLimit:
@@ -93,6 +97,8 @@ export const apk: Translation<typeof english> = {
         'Android no indicó si esta app está instalada ni en qué versión.',
     },
     refused: 'Instalación poco probable',
+    refusedCaption:
+      'Es probable que Android rechace este archivo, como se explica abajo.',
     addedCount_one: '{{total}} permiso más',
     addedCount_other: '{{total}} permisos más',
     removedCount_one: '{{total}} permiso menos',
@@ -157,6 +163,16 @@ export const apk: Translation<typeof english> = {
     unsigned: {
       title: 'Sin firma',
       message: 'Android solo instala archivos firmados.',
+    },
+    v1SignatureOnly: {
+      title: 'Un formato de firma demasiado antiguo',
+      message:
+        'Solo tiene una firma v1. Las apps hechas para Android 11 o posterior necesitan v2 o posterior.',
+    },
+    compressedResources: {
+      title: 'Mal empaquetado',
+      message:
+        'Su resources.arsc está comprimido, algo que no se permite en apps hechas para Android 11 o posterior.',
     },
     testOnly: {
       title: 'Una compilación de prueba',

@@ -46,6 +46,10 @@ export const apk: Translation<typeof english> = {
       'É um arquivo zip, mas não contém nenhum app: falta o AndroidManifest.xml.',
     damagedManifest:
       'A parte que descreve o app, AndroidManifest.xml, está danificada.',
+    appBundle:
+      'É um Android App Bundle (.aab), a partir do qual uma loja gera os APKs. Celulares não conseguem instalá-lo.',
+    severalApps:
+      'O arquivo contém vários apps diferentes. Extraia-o e escolha cada APK.',
     noBaseApk:
       'O conjunto contém partes de um app, mas o Sonda não encontrou o APK base.',
     sizeLimit:
@@ -92,6 +96,8 @@ export const apk: Translation<typeof english> = {
         'O Android não informou se este app está instalado nem em qual versão.',
     },
     refused: 'Instalação improvável',
+    refusedCaption:
+      'O Android provavelmente recusaria este arquivo, como explicado abaixo.',
     addedCount_one: '{{total}} permissão a mais',
     addedCount_other: '{{total}} permissões a mais',
     removedCount_one: '{{total}} permissão a menos',
@@ -157,6 +163,16 @@ export const apk: Translation<typeof english> = {
     unsigned: {
       title: 'Sem assinatura',
       message: 'O Android só instala arquivos assinados.',
+    },
+    v1SignatureOnly: {
+      title: 'Um formato de assinatura antigo demais',
+      message:
+        'Ele só tem uma assinatura v1. Apps feitos para o Android 11 ou posterior precisam de v2 ou posterior.',
+    },
+    compressedResources: {
+      title: 'Empacotado incorretamente',
+      message:
+        'O resources.arsc está compactado, o que não é permitido em apps feitos para o Android 11 ou posterior.',
     },
     testOnly: {
       title: 'Uma versão de teste',

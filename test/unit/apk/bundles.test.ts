@@ -65,3 +65,39 @@ test('refuses a bundle that holds only splits', async () => {
     readFromBytes(buildZip([createSplitEntry('config.en')])),
   ).rejects.toMatchObject({ reason: 'noBaseApk' });
 });
+
+test('refuses a zip of unrelated APKs', async () => {
+  const bytes = buildZip([
+    { name: 'maps.apk', content: buildApk() },
+    {
+      name: 'notes.apk',
+      content: buildApk({ manifest: { package: 'com.example.notes' } }),
+    },
+  ]);
+  await expect(readFromBytes(bytes)).rejects.toMatchObject({
+    reason: 'severalApps',
+  });
+});
+
+test('does not unpack the splits beside base.apk', async () => {
+  const inflateRange = jest.fn();
+  const bytes = buildZip([
+    { name: 'base.apk', content: buildApk() },
+    { ...createSplitEntry('offline', 'offline.apk'), isDeflated: true },
+  ]);
+  await readApkFile(createMemorySource([bytes]), {
+    deviceSdk: null,
+    inflateRange,
+  });
+  expect(inflateRange).not.toHaveBeenCalled();
+});
+
+test('names an Android App Bundle as the reason for refusing it', async () => {
+  const bytes = buildZip([
+    { name: 'BundleConfig.pb', content: 10 },
+    { name: 'base/manifest/AndroidManifest.xml', content: 10 },
+  ]);
+  await expect(readFromBytes(bytes)).rejects.toMatchObject({
+    reason: 'appBundle',
+  });
+});

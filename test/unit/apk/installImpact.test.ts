@@ -4,7 +4,10 @@ import {
   buildBundle,
   DEFAULT_CERTIFICATE,
 } from '../../support/apk/apkBuilder';
-import { buildCertificate } from '../../support/apk/certificateBuilder';
+import {
+  buildCertificate,
+  buildPkcs7,
+} from '../../support/apk/certificateBuilder';
 import { readFromBytes } from '../../support/apk/readTestApk';
 import { createElement } from '../../support/apk/xmlBuilder';
 
@@ -14,6 +17,16 @@ const CAMERA = 'android.permission.CAMERA';
 const INTERNET = 'android.permission.INTERNET';
 const READ_SMS = 'android.permission.READ_SMS';
 const X86_LIBRARY = { name: 'lib/x86/libmaps.so', content: 1 };
+const V1_ONLY_SPEC = {
+  schemes: [],
+  entries: [
+    { name: 'META-INF/CERT.SF', content: 10 },
+    { name: 'META-INF/CERT.RSA', content: buildPkcs7(DEFAULT_CERTIFICATE) },
+  ],
+};
+const COMPRESSED_TABLE_SPEC = {
+  entries: [{ name: 'resources.arsc', content: 10, isDeflated: true }],
+};
 
 function createInstalledTarget(overrides = {}) {
   const app = {
@@ -189,6 +202,21 @@ describe('the blockers', () => {
     ['target 22 on API 33', [], createTargetSpec(22), { sdk: 33 }],
     ['an undeclared target', ['targetTooOld'], createTargetSpec(undefined), {}],
     ['an unsigned file', ['unsigned'], { schemes: [] }, {}],
+    ['a v1 signature with target 35', ['v1SignatureOnly'], V1_ONLY_SPEC, {}],
+    [
+      'a v1 signature with target 29',
+      [],
+      { ...V1_ONLY_SPEC, ...createTargetSpec(29) },
+      {},
+    ],
+    ['a v1 signature on API 29', [], V1_ONLY_SPEC, { sdk: 29 }],
+    [
+      'a compressed table on API 30',
+      ['compressedResources'],
+      COMPRESSED_TABLE_SPEC,
+      { sdk: 30 },
+    ],
+    ['a compressed table on API 29', [], COMPRESSED_TABLE_SPEC, { sdk: 29 }],
     ['a test build', ['testOnly'], { application: { testOnly: true } }, {}],
     ['a split', ['loneSplit'], { manifest: { split: 'config.en' } }, {}],
     [

@@ -14,6 +14,8 @@ import {
 } from './permissionChanges';
 import { compareSigners, type SignerMatch } from './signerMatch';
 
+const ANDROID_11_API_LEVEL = 30;
+
 /** The phone that a file would be installed on. `null` means not read. */
 export interface InstallTarget {
   sdk: number | null;
@@ -31,6 +33,8 @@ export type InstallBlocker =
   | 'needsOtherProcessor'
   | 'targetTooOld'
   | 'unsigned'
+  | 'v1SignatureOnly'
+  | 'compressedResources'
   | 'testOnly'
   | 'loneSplit'
   | 'missingSplits';
@@ -67,6 +71,10 @@ function listBlockers(
   { apk, bundle }: ApkFile,
   { sdk, supportedAbis }: InstallTarget,
 ): InstallBlocker[] {
+  const { schemes } = apk.signing;
+  const hasAndroid11Rules =
+    sdk !== null &&
+    Math.min(sdk, getTargetApiLevel(apk)) >= ANDROID_11_API_LEVEL;
   const conditions: [InstallBlocker, boolean][] = [
     ['needsNewerAndroid', sdk !== null && getMinApiLevel(apk) > sdk],
     [
@@ -79,7 +87,12 @@ function listBlockers(
       'targetTooOld',
       sdk !== null && getTargetApiLevel(apk) < getMinInstallableTarget(sdk),
     ],
-    ['unsigned', apk.signing.schemes.length === 0],
+    ['unsigned', schemes.length === 0],
+    [
+      'v1SignatureOnly',
+      hasAndroid11Rules && schemes.length === 1 && schemes[0] === 'v1',
+    ],
+    ['compressedResources', hasAndroid11Rules && apk.isResourceTableCompressed],
     ['testOnly', apk.flags.isTestOnly === true],
     ['loneSplit', apk.splitName !== null],
     [

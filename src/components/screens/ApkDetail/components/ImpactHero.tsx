@@ -38,6 +38,19 @@ export function ImpactHero({
   const isRefused = tone === 'fail' || tone === 'warn';
   const changeName = t(`impact.versionChange.${versionChange}`);
 
+  function formatCaption(): string {
+    // "Not installed" would read as the reason for the refusal.
+    if (isRefused && versionChange === 'newApp')
+      return t('impact.refusedCaption');
+    return t(`impact.caption.${versionChange}`, {
+      installedVersion:
+        installedApp === null
+          ? ''
+          : formatVersion(installedApp.versionName, installedApp.versionCode),
+      fileVersion: formatVersion(apk.versionName, getLongVersionCode(apk)),
+    });
+  }
+
   function listPermissionBadges(): string[] {
     if (permissionChanges === null) return [];
     const badges = (['added', 'removed'] as const).flatMap(change => {
@@ -54,16 +67,7 @@ export function ImpactHero({
       <HeroSummary
         label={t('impact.label')}
         headline={isRefused ? t('impact.refused') : changeName}
-        caption={t(`impact.caption.${versionChange}`, {
-          installedVersion:
-            installedApp === null
-              ? ''
-              : formatVersion(
-                  installedApp.versionName,
-                  installedApp.versionCode,
-                ),
-          fileVersion: formatVersion(apk.versionName, getLongVersionCode(apk)),
-        })}
+        caption={formatCaption()}
         badges={[...(isRefused ? [changeName] : []), ...listPermissionBadges()]}
       />
     </HeroCard>
