@@ -9,23 +9,35 @@ function createTermPattern(terms: string): RegExp {
 }
 
 const TERM_RULES: KindRule[] = [
-  ['printer', createTermPattern('printer|(?:laser|office|desk|ink)jet')],
-  ['camera', createTermPattern('camera|(?:ip|web)?cam|doorbell')],
+  [
+    'printer',
+    createTermPattern(
+      'printer|impress?ora|(?:laser|office|desk|ink)jet|(?:br[nw]|npi|epson)[0-9a-f]{6,12}',
+    ),
+  ],
+  ['camera', createTermPattern('c[aáâ]m[ae]ra|(?:ip|web)?cam|doorbell')],
   [
     'speaker',
     createTermPattern(
-      'speaker|soundbar|sonos|homepod|audioaccessory|google.home|nest.(?:mini|audio|hub)|chromecast.audio',
+      'speaker|altavoz|soundbar|echo.(?:dot|show|studio)|sonos|homepod|audioaccessory|google.home|nest.(?:mini|audio|hub)|chromecast.audio',
     ),
   ],
   [
     'tv',
-    createTermPattern('(?:apple|fire|smart|webos)?tv|bravia|roku|chromecast'),
+    createTermPattern(
+      '(?:android|apple|fire|google|smart|(?:lg)?webos)?tv|bravia|roku|chromecast',
+    ),
   ],
-  ['phone', createTermPattern('i?phone|ipad|pixel|galaxy(?!.?book)|oneplus')],
+  [
+    'phone',
+    createTermPattern(
+      'i?phone|ipad|pixel|galaxy(?!.?book)|oneplus|redmi|poco|xperia|realme|oppo|moto.[eg]|sm-[afgmnstx]\\d{3}[a-z]?',
+    ),
+  ],
   [
     'computer',
     createTermPattern(
-      'i?mac|macbook(?:air|pro)?|mac(?:mini|pro)|desktop|laptop|pc|thinkpad|raspberrypi',
+      'i?mac|macbook(?:air|pro)?|mac(?:mini|pro)|mbp|desktop|laptop|notebook|chromebook|galaxy.?book|pc|thinkpad|raspberrypi',
     ),
   ],
   ['router', createTermPattern('router|repeater|openwrt')],
@@ -37,7 +49,10 @@ const SERVICE_RULES: KindRule[] = [
   ['computer', /^_(workstation|rfb|rdp)\./],
   ['printer', /^(_(ipps?|printer|pdl-datastream)\.|upnp:Printer$)/],
   ['camera', /^(_axis-video\.|upnp:DigitalSecurityCamera$)/],
-  ['tv', /^(_(androidtvremote2?|amzn-wplay)\.|upnp:RemoteControlReceiver$)/],
+  [
+    'tv',
+    /^(_(androidtvremote2?|amzn-wplay)\.|upnp:(RemoteControlReceiver|Roku)$)/,
+  ],
   ['speaker', /^(_(sonos|soundtouch)\.|upnp:ZonePlayer$)/],
 ];
 

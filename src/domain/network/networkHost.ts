@@ -38,4 +38,9 @@ export interface NetworkHost {
   isGateway: boolean;
 }
 
-export const HOSTNAME_PRIORITIES = { mdns: 2, reverseDns: 1, netbios: 0 };
+export const HOSTNAME_PRIORITIES = {
+  mdns: 3,
+  reverseDns: 2,
+  netbios: 1,
+  generated: 0,
+};

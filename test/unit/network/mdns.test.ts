@@ -4,6 +4,7 @@ import {
   encodeDnsReply,
 } from '../../../dev/phones/network/replyPackets';
 import { mergeHost } from '../../../src/domain/network/mergeHost';
+import { HOSTNAME_PRIORITIES } from '../../../src/domain/network/networkHost';
 import {
   buildMdnsBrowseQuery,
   readMdnsReply,
@@ -71,6 +72,8 @@ test.each([
     [],
     { name: null, mac: '00:00:5E:00:53:03' },
   ],
+  ['_sonos._tcp', 'RINCON_00005E00530401400@Den', [], { name: 'Den' }],
+  ['_esphomelib._tcp', 'plug-1', ['friendly_name=Kettle'], { name: 'Kettle' }],
   ['_matter._tcp', '2906C908D115D362', [], { name: null }],
 ])('reads a %s instance', (type, label, txt, expected) => {
   expect(readService(type, label, txt)).toMatchObject({
@@ -78,6 +81,37 @@ test.each([
     hostname: 'device.local',
     services: [type],
   });
+});
+
+test.each([
+  [
+    'a speaker group',
+    '_googlecast._tcp',
+    'id-5f1c',
+    ['fn=Upstairs', 'md=Google Cast Group'],
+  ],
+  ['a printer that it shares', '_ipp._tcp', 'Laser 9 @ study', ['ty=Laser 9']],
+])('does not name a host after %s', (_description, type, label, txt) => {
+  expect(readService(type, label, txt)).toMatchObject({
+    name: null,
+    model: null,
+  });
+});
+
+test("does not take a file server's icon for its model", () => {
+  expect(
+    readService('_device-info._tcp', 'NAS', ['model=Xserve']).model,
+  ).toBeNull();
+});
+
+test.each([
+  'Android.local',
+  'Android-2.local',
+  'Android_4KQ7ZP2M.local',
+  '7b0c1f52-3e9d-4a68-9c41-00005e005300.local',
+])("ranks the generated hostname %s below the router's name", name => {
+  const [hostname] = readPayload(encodeDnsReply([{ ...ADDRESS_RECORD, name }]));
+  expect(hostname.priority).toBeLessThan(HOSTNAME_PRIORITIES.reverseDns);
 });
 
 test('ignores a service that the sender relays for another address', () => {

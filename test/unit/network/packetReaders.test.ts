@@ -91,6 +91,20 @@ describe('SSDP', () => {
     ).toEqual(['upnp', 'Den TV']);
   });
 
+  test.each([
+    ['a Roku', 'ST: roku:ecp', ['upnp:Roku']],
+    [
+      'the Wake-on-LAN MAC',
+      'ST: upnp:rootdevice\r\nWAKEUP: MAC=00:00:5e:00:53:01;Timeout=10',
+      ['upnp', '00:00:5E:00:53:01'],
+    ],
+  ])('reads %s', (_description, headers, expectedValues) => {
+    const payload = Buffer.from(`HTTP/1.1 200 OK\r\n${headers}\r\n\r\n`);
+    expect(
+      readSsdpReply(createReply(payload)).map(({ value }) => value),
+    ).toEqual(expectedValues);
+  });
+
   test('ignores a search request', () => {
     expect(readSsdpReply(buildSsdpSearch())).toEqual([]);
   });

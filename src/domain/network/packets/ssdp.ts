@@ -1,6 +1,7 @@
 import { utf8fromString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { HostAttribute } from '../networkHost';
 import { type Datagram, SSDP_GROUP } from './datagram';
+import { normalizeMacAddress } from './macAddress';
 
 const MAX_MESSAGE_BYTES = 2048;
 const SUCCESS_STATUS_LINE = /^HTTP\/1\.[01] 200\b/;
@@ -8,6 +9,8 @@ const HEADER_LINE = /^([\w.-]+):(.*)$/;
 const DEVICE_TYPE_URN = /^urn:[\w.-]+:device:([\w-]{1,64}):/;
 /** UPnP has no header for a name, but LG televisions add one. */
 const NAME_HEADER = 'dlnadevicename.lge.com';
+/** DIAL's header for Wake-on-LAN, such as `MAC=00:00:5e:00:53:01;Timeout=10`. */
+const WAKEUP_MAC = /^MAC=([^;]*)/i;
 
 const SEARCH_REQUEST = [
   'M-SEARCH * HTTP/1.1',
@@ -39,6 +42,12 @@ function decodePercentEscapes(text: string): string {
   }
 }
 
+function getServiceType(searchTarget: string): string {
+  if (searchTarget === 'roku:ecp') return 'upnp:Roku';
+  const deviceType = DEVICE_TYPE_URN.exec(searchTarget)?.[1];
+  return deviceType === undefined ? 'upnp' : `upnp:${deviceType}`;
+}
+
 /** Reads the headers only. `LOCATION` is an untrusted URL and is never used. */
 export function readSsdpReply({
   address: ip,
@@ -51,15 +60,18 @@ export function readSsdpReply({
   const searchTarget = headers.get('st');
   if (searchTarget === undefined) return [];
 
-  const deviceType = DEVICE_TYPE_URN.exec(searchTarget)?.[1];
-  const service = deviceType === undefined ? 'upnp' : `upnp:${deviceType}`;
   const attributes: HostAttribute[] = [
-    { ip, field: 'service', value: service, priority: 0 },
+    { ip, field: 'service', value: getServiceType(searchTarget), priority: 0 },
   ];
   const name = headers.get(NAME_HEADER);
   if (name !== undefined) {
     const value = decodePercentEscapes(name);
     attributes.push({ ip, field: 'name', value, priority: 1 });
+  }
+  const [, macText = ''] = WAKEUP_MAC.exec(headers.get('wakeup') ?? '') ?? [];
+  const mac = normalizeMacAddress(macText);
+  if (mac !== null) {
+    attributes.push({ ip, field: 'mac', value: mac, priority: 1 });
   }
   return attributes;
 }
