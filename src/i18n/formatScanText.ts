@@ -2,10 +2,10 @@ import { type HostEntry, listHostEntries } from '../domain/network/hostEntries';
 import type { HostLabel } from '../domain/network/hostLabels';
 import type { ScanResult } from '../domain/network/scanResult';
 import { MIN_SWEEP_PREFIX_LENGTH } from '../domain/network/scanTarget';
+import { sanitizeText } from '../domain/text/sanitizeText';
 import type { Formatter } from './formatter';
 import {
   formatComparison,
-  formatHostTitle,
   formatRange,
   formatScanBadges,
   listHostBadges,
@@ -13,10 +13,11 @@ import {
 } from './networkText';
 
 function formatHostText(entry: HostEntry, t: TranslateNetwork): string {
-  const { host } = entry;
+  const { host, record } = entry;
   const badges = listHostBadges(entry).map(badge => t(`badges.${badge}`));
   const fields = [
-    [t('fields.name'), formatHostTitle(entry, t)],
+    [t('label.field'), record && sanitizeText(record.label)],
+    [t('fields.name'), host.name],
     [
       t('fields.kind'),
       host.kind === 'unknown' ? null : t(`kinds.${host.kind}`),

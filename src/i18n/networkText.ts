@@ -20,7 +20,10 @@ export function formatRange(range: ScanRange): string {
 
 /** Returns the best name for `host` when it has no label. */
 export function formatHostName(host: NetworkHost, t: TranslateNetwork): string {
-  return host.name ?? host.hostname ?? host.model ?? t(`kinds.${host.kind}`);
+  const unqualifiedHostname = host.hostname?.split('.', 1)[0] || null;
+  return (
+    host.name ?? unqualifiedHostname ?? host.model ?? t(`kinds.${host.kind}`)
+  );
 }
 
 export function formatHostTitle(

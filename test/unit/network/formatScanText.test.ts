@@ -23,6 +23,12 @@ test('a host is listed with its known fields', () => {
   );
 });
 
+test('a host that announces nothing has no Name line', () => {
+  expect(
+    formatInEnglish(createScan({ hosts: [createHost(12)] })),
+  ).not.toContain('Name:');
+});
+
 test('a partial scan is marked', () => {
   expect(
     formatInEnglish(
@@ -41,6 +47,6 @@ test('a label cannot forge a line', () => {
     updatedAt: '',
   };
   expect(formatInEnglish(createScan({ hosts: [host] }), [label])).toContain(
-    'Name: a<U+000A>192.168.1.9',
+    'Label: a<U+000A>192.168.1.9',
   );
 });
