@@ -59,7 +59,8 @@ export function RadiosControls({
         <SelectControl
           label="Connection"
           options={CONNECTION_LABELS}
-          {...bindSetting('connectionType')}
+          value={state.connectionType}
+          onChange={connectionType => phone.radios.setState({ connectionType })}
         />
         <TextControl label="Wi-Fi name" {...bindSetting('ssid')} />
         <CheckboxControl label="VPN" {...bindSetting('isVpnActive')} />

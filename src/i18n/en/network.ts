@@ -132,8 +132,11 @@ export const network = {
     suggestionReason:
       'Only the address or only the name matches a device that you labelled.',
     useSuggestion: 'Use “{{label}}”',
-    unverifiedHint:
-      'Sonda needs the Wi-Fi name to trust a device that has no name. Allow location on Sonda’s Wi-Fi screen, scan again, and save this device once more.',
+    needsWifiName:
+      'This device has no name, so Sonda shows it as trusted only if it can read the Wi-Fi’s name. Allow location, then scan again.',
+    openWifi: 'Save and set up',
+    saveAgain:
+      'Save once more to confirm that you trust this device on this network.',
     unverifiedTrust:
       'Not shown as trusted: this device has no name, and Sonda could not confirm the Wi-Fi network.',
   },

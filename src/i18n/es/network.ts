@@ -130,13 +130,16 @@ export const network: Translation<typeof english> = {
   label: {
     field: 'Etiqueta',
     tooLong: 'Usa {{maxLength}} caracteres como máximo.',
-    trustedDescription: 'Sabes de quién es',
-    suggestion: 'Puede ser “{{label}}”. Toca para confirmar.',
+    trustedDescription: 'Reconoces este dispositivo',
+    suggestion: 'Puede ser «{{label}}». Toca para confirmar.',
     suggestionReason:
       'Solo la dirección o solo el nombre coincide con un dispositivo que etiquetaste.',
-    useSuggestion: 'Usar “{{label}}”',
-    unverifiedHint:
-      'Sonda necesita el nombre del Wi-Fi para confiar en un dispositivo sin nombre. Permite la ubicación en la pantalla Wi-Fi de Sonda, vuelve a escanear y guarda este dispositivo otra vez.',
+    useSuggestion: 'Usar «{{label}}»',
+    needsWifiName:
+      'Este dispositivo no tiene nombre, así que Sonda solo lo muestra como de confianza si puede leer el nombre del Wi-Fi. Permite la ubicación y vuelve a escanear.',
+    openWifi: 'Guardar y configurar',
+    saveAgain:
+      'Guarda otra vez para confirmar que confías en este dispositivo en esta red.',
     unverifiedTrust:
       'No se muestra como de confianza: este dispositivo no tiene nombre y Sonda no pudo confirmar la red Wi-Fi.',
   },

@@ -136,8 +136,11 @@ export const network: Translation<typeof english> = {
     suggestionReason:
       'Só o endereço ou só o nome coincide com um dispositivo que você rotulou.',
     useSuggestion: 'Usar “{{label}}”',
-    unverifiedHint:
-      'O Sonda precisa do nome do Wi-Fi para confiar em um dispositivo sem nome. Permita a localização na tela Wi-Fi do Sonda, escaneie de novo e salve este dispositivo outra vez.',
+    needsWifiName:
+      'Este dispositivo não tem nome, então o Sonda só o mostra como confiável se puder ler o nome do Wi-Fi. Permita a localização e escaneie de novo.',
+    openWifi: 'Salvar e configurar',
+    saveAgain:
+      'Salve outra vez para confirmar que você confia neste dispositivo nesta rede.',
     unverifiedTrust:
       'Não aparece como confiável: este dispositivo não tem nome, e o Sonda não pôde confirmar a rede Wi-Fi.',
   },

@@ -81,6 +81,19 @@ test('cancelling keeps the hosts and marks the result as partial', async ({
   await expect(getScanHero(preview)).toContainText(/10 devices.*Partial/);
 });
 
+test('losing Wi-Fi keeps the hosts and names the cause', async ({
+  preview,
+}) => {
+  await startStalledScan(preview);
+  await preview.panel
+    .getByLabel('Connection', { exact: true })
+    .selectOption('mobile');
+  await expect(
+    preview.getText(preview.translate('network:endings.wifiLost.title')),
+  ).toBeVisible();
+  await expect(getScanHero(preview)).toContainText(/10 devices.*Partial/);
+});
+
 test('a blocking VPN is named as the cause', async ({ preview }) => {
   await preview.panel.getByLabel('A VPN blocks local traffic').check();
   await runScanToEnd(preview);
@@ -113,6 +126,28 @@ test('with location denied, a nameless host is not shown as trusted', async ({
   await expect(row).toContainText('Not shown as trusted');
   await expect(
     preview.app.getByRole('radio', { name: 'Trusted 0' }),
+  ).toBeVisible();
+});
+
+test('the dialog leads from a fresh install to trusting a nameless host', async ({
+  preview,
+}) => {
+  const row = getHostRow(preview, '192.168.1.17');
+  await runScanToEnd(preview);
+  await row.click();
+  await preview.app.getByRole('switch', { name: 'Trusted' }).click();
+  await preview.getButton('Save and set up').click();
+  const grantButton = preview.getButton(preview.translate('grantPermission'));
+  await grantButton.click();
+  await expect(grantButton).toHaveCount(0);
+  await preview.goBack();
+  await expect(getScanHero(preview)).not.toContainText('Wi-Fi network');
+
+  await runScanToEnd(preview);
+  await row.click();
+  await preview.getButton('Save').click();
+  await expect(
+    preview.app.getByRole('radio', { name: 'Trusted 1' }),
   ).toBeVisible();
 });
 

@@ -68,6 +68,16 @@ export const SCREENS: ScreenEntry[] = [
     },
   },
   {
+    name: 'network-trust-dialog',
+    async navigate(preview) {
+      await openNetworkScan(preview);
+      await startStalledScan(preview);
+      await cancelScan(preview);
+      await getHostRow(preview, '192.168.1.17').click();
+      await preview.app.getByRole('switch').click();
+    },
+  },
+  {
     name: 'network-vpn-blocked',
     async navigate(preview) {
       await preview.page.evaluate(() => {

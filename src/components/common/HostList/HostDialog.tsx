@@ -7,6 +7,7 @@ import {
 } from '../../../domain/network/hostLabels';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
 import { formatHostName } from '../../../i18n/networkText';
+import { useStackNavigation } from '../../../routes/navigationHooks';
 import { useHostLabelsStore } from '../../../store/hostLabelsStore';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { LabeledInput } from '../LabeledInput';
@@ -27,20 +28,23 @@ export function HostDialog({
 }: HostDialogProps): ReactElement {
   const { t } = useTranslation('network');
   const { t: translateCommon } = useTranslation();
+  const navigation = useStackNavigation();
   const saveLabel = useHostLabelsStore(state => state.saveLabel);
   const initialValues = record ?? { label: '', trusted: false };
   const [label, setLabel] = useState(initialValues.label);
   const [trusted, setTrusted] = useState(initialValues.trusted);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isValid = isValidLabel(label.trim());
+  const needsSsid = trusted && host.hostname === null && ssidHash === null;
 
   function getErrorMessage(): string | undefined {
     if (!isValid) return t('label.tooLong', { maxLength: MAX_LABEL_LENGTH });
     return hasSaveFailed ? translateCommon('saveFailed') : undefined;
   }
 
-  function submitLabel(): void {
-    if (!isValid) return;
+  /** Returns whether the label was saved. */
+  function submitLabel(): boolean {
+    if (!isValid) return false;
     const isSaved = saveLabel({
       ip: host.ip,
       hostname: host.hostname,
@@ -51,6 +55,12 @@ export function HostDialog({
     });
     if (isSaved) onClose();
     else setHasSaveFailed(true);
+    return isSaved;
+  }
+
+  function saveAndOpenWifi(): void {
+    if (submitLabel())
+      navigation.navigate('CategoryDetail', { categoryId: 'wifi' });
   }
 
   return (
@@ -87,7 +97,15 @@ export function HostDialog({
         value={trusted}
         onValueChange={setTrusted}
       />
-      {trust === 'unverified' && <Notice message={t('label.unverifiedHint')} />}
+      {needsSsid && (
+        <Notice
+          message={t('label.needsWifiName')}
+          action={{ label: t('label.openWifi'), onPress: saveAndOpenWifi }}
+        />
+      )}
+      {trust === 'unverified' && ssidHash !== null && (
+        <Notice message={t('label.saveAgain')} />
+      )}
       <HostDetails host={host} />
     </ConfirmDialog>
   );
