@@ -12,7 +12,7 @@ interface ReportOptions {
   createdAt: number;
 }
 
-/** Returns what `row` says beside its label, or `''` if it has only a label. */
+/** Returns the text of `row` beside its label, or `''` if it has only a label. */
 export function formatRowDetail(
   row: CategoryRow,
   localization: Localization,

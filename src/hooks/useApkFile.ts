@@ -13,7 +13,7 @@ interface ApkFileState {
   /** `null` while the file is being read. */
   result: ApkResult<ApkFile> | null;
   isUnpacking: boolean;
-  retry(): void;
+  retryRead(): void;
 }
 
 /** Reads `uri`. Leaving the screen cancels the read. */
@@ -36,7 +36,7 @@ export function useApkFile(uri: string): ApkFileState {
   return {
     result: query.isFetching ? null : (query.data ?? null),
     isUnpacking,
-    retry: () => query.refetch(),
+    retryRead: () => query.refetch(),
   };
 }
 

@@ -10,7 +10,7 @@ interface ApkInstall {
   startInstall(): void;
 }
 
-/** Hands `uri` to the system installer. Leaving the screen cancels the handover. */
+/** Passes `uri` to the system installer. Leaving the screen cancels the request. */
 export function useApkInstall(uri: string, file: ApkFile): ApkInstall {
   const { t } = useTranslation(['apk', 'common']);
   const { probe } = useServices();

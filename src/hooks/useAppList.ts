@@ -12,7 +12,7 @@ const QUERY_KEY = [ROOT_KEY];
 const STALE_TIME_MS = 300_000;
 
 interface AppListQuery {
-  /** `null` until the bare list has been read. */
+  /** `null` until the partial list has been read. */
   snapshot: AppListSnapshot | null;
   refreshList(): void;
 }

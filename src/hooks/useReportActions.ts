@@ -13,10 +13,10 @@ import { useSystemActions } from './useSystemActions';
 import { useUndoSnackbar } from './useUndoSnackbar';
 
 interface ReportActions {
-  shareAsText(): void;
-  shareAsJson(): void;
+  shareReportAsText(): void;
+  shareReportAsJson(): void;
   /** Deletes at once, and offers Undo in a snackbar. */
-  deleteWithUndo(): void;
+  deleteReportWithUndo(): void;
 }
 
 export function useReportActions(summary: ReportSummary): ReportActions {
@@ -37,14 +37,14 @@ export function useReportActions(summary: ReportSummary): ReportActions {
   }
 
   return {
-    shareAsText: () =>
+    shareReportAsText: () =>
       shareReport(report =>
         shareText({
           title: name,
           text: formatReportText(report, i18n, formatter),
         }),
       ),
-    shareAsJson: () =>
+    shareReportAsJson: () =>
       shareReport(report =>
         shareFile({
           fileName: `sonda-audit-${dayjs(summary.createdAt).format('YYYY-MM-DD-HHmmss')}.json`,
@@ -52,7 +52,7 @@ export function useReportActions(summary: ReportSummary): ReportActions {
           text: serializeReport(report),
         }),
       ),
-    deleteWithUndo() {
+    deleteReportWithUndo() {
       const entries = deleteReport(summary.id);
       // A repeated gesture removes nothing, and must not replace the first Undo.
       if (entries.length === 0) return;

@@ -10,7 +10,7 @@ import { useUndoSnackbar } from './useUndoSnackbar';
 interface ScanActions {
   shareScan(scan: ScanResult): void;
   /** Deletes at once, and offers Undo in a snackbar. */
-  deleteWithUndo(scan: ScanResult): void;
+  deleteScanWithUndo(scan: ScanResult): void;
 }
 
 export function useScanActions(): ScanActions {
@@ -27,7 +27,7 @@ export function useScanActions(): ScanActions {
       const text = formatScanText(scan, labels, t, formatter);
       shareText({ title: t('title'), text });
     },
-    deleteWithUndo(scan) {
+    deleteScanWithUndo(scan) {
       deleteScan(scan.id);
       showUndoSnackbar(t('saved.deleted'), () => writeScan(scan));
     },

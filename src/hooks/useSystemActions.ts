@@ -12,7 +12,7 @@ interface SystemActions {
   copyValue(label: string, value: string): void;
 }
 
-/** Actions that hand over to Android. Each reports its outcome in a snackbar. */
+/** Actions that delegate to Android. Each reports its outcome in a snackbar. */
 export function useSystemActions(): SystemActions {
   const services = useServices();
   const showSnackbar = useSnackbar();

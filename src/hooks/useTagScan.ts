@@ -18,7 +18,7 @@ export interface TagScanController {
   stopScan(): void;
 }
 
-function markStopped(scan: TagScan): TagScan {
+function markScanStopped(scan: TagScan): TagScan {
   return isScanActive(scan) ? { ...scan, status: 'stopped' } : scan;
 }
 
@@ -52,7 +52,7 @@ export function useTagScan({
     return () => {
       subscription.unsubscribe();
       setScan(current =>
-        current.status === 'pending' ? current : markStopped(current),
+        current.status === 'pending' ? current : markScanStopped(current),
       );
     };
   }, [shouldScan, probe, durationMs, address, refetchRestriction]);
@@ -64,6 +64,6 @@ export function useTagScan({
       setScan(PENDING_TAG_SCAN);
       refetchRestriction();
     },
-    stopScan: () => setScan(markStopped),
+    stopScan: () => setScan(markScanStopped),
   };
 }

@@ -19,7 +19,7 @@ import { FactReader } from './factReader';
 import type { FactSource } from './FactSource';
 
 /**
- * Everything that hooks and screens know of the phone. A field that could not
+ * The only source of phone data for hooks and screens. A field that could not
  * be read is `null`; one whose permission is denied is `{ denied: true }`.
  */
 export type DeviceProbe = ApkProbe &

@@ -22,14 +22,14 @@ const storedInventorySchema = z.object({
   apps: z.array(rowSchema),
 });
 
-type Row = z.infer<typeof rowSchema>;
+type InventoryRow = z.infer<typeof rowSchema>;
 
 const INVENTORY_FORMAT: RecordFormat<z.infer<typeof storedInventorySchema>> = {
   version: 1,
   schema: storedInventorySchema,
 };
 
-function encodeRow(app: InventoryApp): Row {
+function encodeRow(app: InventoryApp): InventoryRow {
   return [
     app.packageName,
     app.label,
@@ -40,7 +40,7 @@ function encodeRow(app: InventoryApp): Row {
   ];
 }
 
-function decodeRow(row: Row): InventoryApp {
+function decodeRow(row: InventoryRow): InventoryApp {
   const [
     packageName,
     label,

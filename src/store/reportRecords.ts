@@ -1,7 +1,7 @@
 import {
   type AuditReport,
   type ReportSummary,
-  sortNewestFirst,
+  sortReportsNewestFirst,
 } from '../domain/audit/auditReport';
 import type { AuditDetails } from '../domain/audit/auditSummary';
 import type { Inventory } from '../domain/watch/inventory/inventory';
@@ -48,7 +48,7 @@ export function listReports(storage: KeyValueStore): ReportListing {
     if (summary === null) unreadableIds.push(id);
     else reports.push({ ...summary, id });
   }
-  return { reports: sortNewestFirst(reports), unreadableIds };
+  return { reports: sortReportsNewestFirst(reports), unreadableIds };
 }
 
 export function readReportDetails(

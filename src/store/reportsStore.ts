@@ -16,7 +16,7 @@ import {
 } from './reportRecords';
 import { createStoreHook, type StoreScope } from './storeScope';
 
-/** A `boolean` result tells whether the write succeeded. */
+/** A `boolean` result is whether the write succeeded. */
 export interface ReportsState extends ReportListing {
   /** Drops `listReportsToDrop(reports)` once the new report is written. */
   saveReport(audit: AuditRun, name: string): boolean;

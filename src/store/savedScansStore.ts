@@ -16,7 +16,7 @@ interface ScanListing {
   unreadableIds: string[];
 }
 
-/** A `boolean` result tells whether the write succeeded. */
+/** A `boolean` result is whether the write succeeded. */
 export interface SavedScansState extends ScanListing {
   /** Drops `listScansToDrop(scans)` once `scan` is written. */
   addScan(scan: ScanResult): boolean;
@@ -30,7 +30,7 @@ export function listScansToDrop(scans: readonly ScanResult[]): ScanResult[] {
   return scans.slice(MAX_SCAN_COUNT - 1);
 }
 
-function compareNewestFirst(left: ScanResult, right: ScanResult): number {
+function compareScansNewestFirst(left: ScanResult, right: ScanResult): number {
   return Date.parse(right.startedAt) - Date.parse(left.startedAt);
 }
 
@@ -44,7 +44,7 @@ function listScans(storage: KeyValueStore): ScanListing {
     if (scan === null) unreadableIds.push(id);
     else scans.push({ ...scan, id });
   }
-  return { scans: scans.sort(compareNewestFirst), unreadableIds };
+  return { scans: scans.sort(compareScansNewestFirst), unreadableIds };
 }
 
 export function createSavedScansStore({
@@ -59,7 +59,7 @@ export function createSavedScansStore({
       const key = `${KEY_PREFIX}${scan.id}`;
       if (!writeRecord(storage, key, SCAN_FORMAT, scan)) return false;
       const scans = [scan, ...listOtherScans(scan.id)];
-      setState({ scans: scans.sort(compareNewestFirst) });
+      setState({ scans: scans.sort(compareScansNewestFirst) });
       return true;
     }
 

@@ -2,7 +2,7 @@ import com.sonda.core.attestation.listLinks
 import java.io.File
 import java.security.cert.CertificateFactory
 
-/** Prints a JSON object that tells, for each PEM file in [pemPaths], whether all of its links are signed. */
+/** Prints a JSON object that records, for each PEM file in [pemPaths], whether all of its links are signed. */
 fun main(pemPaths: Array<String>) {
     val factory = CertificateFactory.getInstance("X.509")
     val entries = pemPaths.map(::File).map { file ->

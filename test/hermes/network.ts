@@ -3,7 +3,7 @@ import { DESKTOP, ROUTER, SPEAKER } from '../../dev/phones/network/homeDevices';
 import { compareScans } from '../../src/domain/network/compareScans';
 import { HostDiscovery } from '../../src/domain/network/HostDiscovery';
 import { listHostEntries } from '../../src/domain/network/hostEntries';
-import { sortByAddress } from '../../src/domain/network/ipv4';
+import { sortHostsByAddress } from '../../src/domain/network/ipv4';
 import { listServiceNames } from '../../src/domain/network/serviceNames';
 import { createScan, HOME_TARGET } from '../support/networkScans';
 import { assertEqual } from './support/assertEqual';
@@ -21,7 +21,7 @@ function discoverHosts() {
   for (const query of discovery.takeQueries()) {
     for (const reply of answerQuery(query, DEVICES)) discovery.addReply(reply);
   }
-  return sortByAddress(discovery.takeChangedHosts());
+  return sortHostsByAddress(discovery.takeChangedHosts());
 }
 
 export async function runChecks() {

@@ -98,7 +98,7 @@ test('the "unknown" sentinel of device-info is absent', async () => {
   });
 });
 
-test('a failed device-info read costs only its own field', async () => {
+test('a failed device-info read affects only its own field', async () => {
   nativeModules.RNDeviceInfo.getBatteryLevel.mockRejectedValueOnce(
     new Error('No battery'),
   );

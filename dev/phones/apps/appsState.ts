@@ -19,7 +19,7 @@ import {
 export interface AppsState {
   apps: SimulatedApp[];
   adminPackages: string[];
-  /** Whether the maker filters the list until `GET_INSTALLED_APPS` is granted. */
+  /** Whether the manufacturer filters the list until `GET_INSTALLED_APPS` is granted. */
   hasVendorFilter: boolean;
   /** The time that one app's label, details or size each take to read. */
   readLatencyMs: number;

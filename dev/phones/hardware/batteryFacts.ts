@@ -42,7 +42,7 @@ export function createBatteryProperties(
 ): RawBatteryProperties {
   const { capacityMah, levelPct, currentScale } = state.model.battery;
   const chargeMah = (capacityMah * levelPct) / 100;
-  // The current tapers to about half of the charger's.
+  // The current decreases to about half of the charger's.
   const chargeTimeMs =
     (2 * HOUR_MS * (capacityMah - chargeMah)) / CHARGER_CURRENT_MA;
   return {

@@ -4,36 +4,40 @@ const STANDARD_GRAVITY = 9.80665;
 const FIRST_VENDOR_TYPE = 65536;
 const VENDOR_VALUE_COUNT = 16;
 
-/** Returns `SensorEvent.values` for a phone that is held in a swaying hand. */
+/** Returns `SensorEvent.values` for a phone whose tilt oscillates. */
 export function createSensorValues(
   sensor: RawSensor,
   elapsedSec: number,
 ): number[] {
-  const sampleWave = (amplitude: number, periodSec: number) =>
+  const sampleSineWave = (amplitude: number, periodSec: number) =>
     amplitude * Math.sin((2 * Math.PI * elapsedSec) / periodSec);
-  const pitch = 0.6 + sampleWave(0.2, 5);
+  const pitch = 0.6 + sampleSineWave(0.2, 5);
   const gravity = [0, Math.sin(pitch), Math.cos(pitch)].map(
     component => component * STANDARD_GRAVITY,
   );
   const motion = [
-    sampleWave(1.6, 2.3),
-    sampleWave(0.5, 0.9),
-    sampleWave(0.7, 1.3),
+    sampleSineWave(1.6, 2.3),
+    sampleSineWave(0.5, 0.9),
+    sampleSineWave(0.7, 1.3),
   ];
   const acceleration = gravity.map(
     (component, axisIndex) => component + (motion[axisIndex] ?? 0),
   );
   const rotationRate = [
-    sampleWave(0.25, 5),
-    sampleWave(0.1, 1.7),
-    sampleWave(0.05, 0.8),
+    sampleSineWave(0.25, 5),
+    sampleSineWave(0.1, 1.7),
+    sampleSineWave(0.05, 0.8),
   ];
-  const magneticField = [12 + sampleWave(4, 6), -8 + sampleWave(6, 5), -41];
+  const magneticField = [
+    12 + sampleSineWave(4, 6),
+    -8 + sampleSineWave(6, 5),
+    -41,
+  ];
   const quaternion = [Math.sin(pitch / 2), 0, 0, Math.cos(pitch / 2)];
 
   if (sensor.type >= FIRST_VENDOR_TYPE) {
     const padding = new Array<number>(VENDOR_VALUE_COUNT - 1).fill(0);
-    return [31 + sampleWave(0.4, 9), ...padding];
+    return [31 + sampleSineWave(0.4, 9), ...padding];
   }
   const valuesByType: Partial<Record<string, number[]>> = {
     accelerometer: acceleration,
@@ -44,12 +48,12 @@ export function createSensorValues(
     gravity,
     gyroscope: rotationRate,
     gyroscope_uncalibrated: [...rotationRate, 0.002, -0.001, 0.004],
-    light: [320 + sampleWave(140, 11)],
+    light: [320 + sampleSineWave(140, 11)],
     linear_acceleration: motion,
     magnetic_field: magneticField,
     magnetic_field_uncalibrated: [...magneticField, 31, -64, 18],
-    orientation: [212 + sampleWave(9, 6), (-pitch * 180) / Math.PI, 0],
-    pressure: [1009.42 + sampleWave(0.03, 4)],
+    orientation: [212 + sampleSineWave(9, 6), (-pitch * 180) / Math.PI, 0],
+    pressure: [1009.42 + sampleSineWave(0.03, 4)],
     proximity: [elapsedSec % 9 < 6 ? 5 : 0],
     rotation_vector: [...quaternion, 0.09],
     step_counter: [18_204 + Math.floor(elapsedSec)],

@@ -9,7 +9,7 @@ export interface MdnsService {
 export interface SimulatedDevice {
   /** The last octet of its address in a /24. */
   hostNumber: number;
-  /** The name under which the router's DNS knows it. */
+  /** The hostname in the router's DNS. */
   dhcpName?: string;
   mdnsHostname?: string;
   mdnsServices?: MdnsService[];

@@ -7,7 +7,7 @@ interface Advertiser {
   record: Uint8Array;
 }
 
-const CROWD_SIZE = 150;
+const EXTRA_ADVERTISER_COUNT = 150;
 
 const HOUSEHOLD_ADVERTISERS: Advertiser[] = [
   {
@@ -57,9 +57,9 @@ const HOUSEHOLD_ADVERTISERS: Advertiser[] = [
   },
 ];
 
-function createCrowd(): Advertiser[] {
+function createExtraAdvertisers(): Advertiser[] {
   const records = Object.values(SCAN_RECORDS);
-  return Array.from({ length: CROWD_SIZE }, (_, index) => ({
+  return Array.from({ length: EXTRA_ADVERTISER_COUNT }, (_, index) => ({
     address: `C2:7F:31:A8:5D:${index.toString(16).padStart(2, '0').toUpperCase()}`,
     rssiDbm: -60 - (index % 35),
     record: records[index % records.length] ?? new Uint8Array(),
@@ -77,6 +77,6 @@ export function listAdvertisers(phone: SimulatedPhone): Advertiser[] {
   return [
     ...HOUSEHOLD_ADVERTISERS,
     ...(hasSeparatedTag ? [separatedTag] : []),
-    ...(phone.profile === 'crowded' ? createCrowd() : []),
+    ...(phone.profile === 'crowded' ? createExtraAdvertisers() : []),
   ];
 }

@@ -9,7 +9,7 @@ import { createProperties, type PropertyValues } from './properties';
 /** A request turns `prompt` into `granted` and leaves the other states as is. */
 export type PermissionState = 'granted' | 'prompt' | 'denied' | 'blocked';
 
-/** Something that the app asked Android to show, such as a share sheet. */
+/** System UI that the app requested, such as a share sheet. */
 export interface ActivityLogEntry {
   title: string;
   text: string;

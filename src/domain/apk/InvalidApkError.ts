@@ -22,20 +22,20 @@ export class InvalidApkError extends Error {
 
 /**
  * The parsers throw a `RangeError` for malformed data, as `DataView` does. Every
- * other error is a limit or an I/O failure, which a parser must not absorb.
+ * other error is a limit or an I/O failure, which a parser must not suppress.
  */
-export function rethrowUnlessMalformed(error: unknown): void {
+export function rethrowNonParseError(error: unknown): void {
   if (!(error instanceof RangeError)) throw error;
 }
 
-export async function refuseIfMalformed<Result>(
+export async function rejectMalformedApk<Result>(
   pendingResult: Promise<Result>,
   reason: InvalidApkReason,
 ): Promise<Result> {
   try {
     return await pendingResult;
   } catch (error) {
-    rethrowUnlessMalformed(error);
+    rethrowNonParseError(error);
     throw new InvalidApkError(reason);
   }
 }

@@ -31,7 +31,7 @@ function getBaseRank({ name }: ZipEntry): number {
   return SPLIT_ENTRY_NAME.test(name) ? 2 : 1;
 }
 
-/** Lists the likeliest base APKs first. An XAPK names its base after the package. */
+/** Lists base APK candidates by priority. An XAPK names its base after the package. */
 export function listBaseCandidates(apkEntries: ZipEntry[]): ZipEntry[] {
   return [...apkEntries]
     .sort((left, right) => getBaseRank(left) - getBaseRank(right))

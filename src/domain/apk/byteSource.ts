@@ -1,4 +1,4 @@
-/** A file as the reader sees it. Kotlin, the browser and Node each supply one. */
+/** Random access to one file. Kotlin, the browser and Node each supply one. */
 export interface ByteSource {
   size: number;
   /** Resolves to exactly `length` bytes. The range must lie within `size`. */

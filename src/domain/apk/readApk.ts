@@ -1,6 +1,6 @@
 import type { ByteSource } from './byteSource';
 import { isEntryNameRelevant, RESOURCE_TABLE_ENTRY_NAME } from './entryNames';
-import { refuseIfMalformed } from './InvalidApkError';
+import { rejectMalformedApk } from './InvalidApkError';
 import {
   type ApplicationFlags,
   readApplicationFlags,
@@ -70,7 +70,7 @@ function listAbis(entries: ZipEntry[]): string[] {
 /** Reads what a row of the explorer shows, without components or signatures. */
 export async function readApkSummary(archive: ZipArchive): Promise<ApkSummary> {
   const manifest = await ManifestDocument.open(archive);
-  return refuseIfMalformed(readSummaryFields(manifest), 'damagedManifest');
+  return rejectMalformedApk(readSummaryFields(manifest), 'damagedManifest');
 }
 
 export async function readApk(
@@ -79,7 +79,7 @@ export async function readApk(
 ): Promise<Apk> {
   const entries = await archive.listEntries();
   const manifest = await ManifestDocument.open(archive);
-  const manifestFields = await refuseIfMalformed(
+  const manifestFields = await rejectMalformedApk(
     readManifestFields(manifest),
     'damagedManifest',
   );

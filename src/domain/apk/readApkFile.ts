@@ -8,7 +8,7 @@ import {
 } from './bundle';
 import { assertRange, type ByteSource, sliceSource } from './byteSource';
 import { APP_BUNDLE_ENTRY_NAME, MANIFEST_ENTRY_NAME } from './entryNames';
-import { InvalidApkError, refuseIfMalformed } from './InvalidApkError';
+import { InvalidApkError, rejectMalformedApk } from './InvalidApkError';
 import { ManifestDocument } from './manifest/ManifestDocument';
 import {
   type Apk,
@@ -70,7 +70,7 @@ async function openInnerApk(
   entry: ZipEntry,
   options: ReadOptions,
 ): Promise<ZipArchive> {
-  const source = await refuseIfMalformed(
+  const source = await rejectMalformedApk(
     openBundleEntry(archive, entry, options),
     'damagedZip',
   );

@@ -51,7 +51,7 @@ export interface AppDetails {
   signing: Fact<AppSigning>;
   /** Requested and allowed. When `null`, `specialAccess.overlay` has the reason. */
   hasOverlay: boolean | null;
-  /** `installSource` tells "no installer" from "not read". */
+  /** `installSource` distinguishes "no installer" from "not read". */
   installer: string | null;
   certSha256: string | null;
 }

@@ -5,7 +5,7 @@ import { type Fact, getValueOrNull } from '../facts';
 import type { SystemProperties } from '../system/getprop';
 import type { AttestationRecord, VerifiedBootState } from './attestationRecord';
 
-/** What one party, the hardware or the system, says about the last boot. */
+/** The last boot as reported by either the hardware or the system. */
 export interface BootClaims {
   isLocked: boolean | null;
   bootState: VerifiedBootState | null;

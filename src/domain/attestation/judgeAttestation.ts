@@ -30,7 +30,7 @@ type ChainDefect =
   | 'foreignRoot'
   | 'outdated';
 
-/** What a trusted chain says. */
+/** The verdicts for a trusted chain. */
 type HardwareVerdict =
   | 'bootContradiction'
   | 'unlocked'
@@ -54,7 +54,7 @@ export interface AttestationJudgement {
   kind: 'judged';
   verdict: AttestationVerdict;
   /** Whether `attested` comes from secure hardware. Otherwise it proves nothing. */
-  isVouchedFor: boolean;
+  isChainTrusted: boolean;
   attested: BootClaims;
   system: BootClaims;
   evidence: ChainEvidence;
@@ -139,7 +139,7 @@ export function judgeAttestation({
   return {
     kind: 'judged',
     verdict: defect ?? judgeClaims(attested, system),
-    isVouchedFor: defect === null,
+    isChainTrusted: defect === null,
     attested,
     system,
     evidence,

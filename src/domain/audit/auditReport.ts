@@ -24,7 +24,7 @@ export function findReportNameError(name: string): 'empty' | 'tooLong' | null {
 }
 
 // Ids are UUIDv7, so reports of the same audit are ordered by when they were saved.
-export function sortNewestFirst(
+export function sortReportsNewestFirst(
   reports: readonly ReportSummary[],
 ): ReportSummary[] {
   return [...reports].sort((left, right) =>

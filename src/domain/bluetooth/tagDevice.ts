@@ -20,7 +20,7 @@ const TAG_PRODUCT_NAMES = [
   /\bsmarttrack (link|card)\b/i,
 ];
 
-// Some headphones and laptops embed a tag maker's service.
+// Some headphones and laptops embed a tag manufacturer's service.
 const NON_TAG_CLASSES: DeviceClass[] = ['audio', 'computer', 'phone'];
 
 /** Whether a bonded or connected device is a tracking tag. */

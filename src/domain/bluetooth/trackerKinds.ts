@@ -22,6 +22,6 @@ export type TrackerKind = keyof typeof GROUP_BY_KIND;
 /** A device that advertises itself to a crowd-sourced location network. */
 export interface Tracker {
   kind: TrackerKind;
-  /** Whether it is away from its owner. `null` if its frame does not tell. */
+  /** Whether it is away from its owner. `null` if its frame omits the state. */
   isSeparated: boolean | null;
 }

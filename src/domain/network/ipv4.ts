@@ -27,7 +27,7 @@ export function getHostBounds(
   return { first: networkAddress + 1, last: networkAddress + subnetSize - 2 };
 }
 
-export function sortByAddress<Host extends { ip: string }>(
+export function sortHostsByAddress<Host extends { ip: string }>(
   hosts: readonly Host[],
 ): Host[] {
   return hosts

@@ -15,7 +15,7 @@ export type DeviceKind = (typeof DEVICE_KINDS)[number];
 export interface Attribute {
   field: 'hostname' | 'name' | 'model' | 'mac' | 'service';
   value: string;
-  /** The highest priority wins when replies disagree on a field. */
+  /** The highest priority applies when replies disagree on a field. */
   priority: number;
 }
 

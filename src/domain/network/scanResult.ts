@@ -1,4 +1,4 @@
-import { sortByAddress } from './ipv4';
+import { sortHostsByAddress } from './ipv4';
 import type { NetworkHost } from './networkHost';
 import type { ScanEndReason, ScanEvent } from './scanEvent';
 import { countAddresses, type ScanRange } from './scanTarget';
@@ -57,5 +57,8 @@ export function applyScanEvent(
   const unchangedHosts = scan.hosts.filter(
     host => !changedAddresses.has(host.ip),
   );
-  return { ...scan, hosts: sortByAddress([...unchangedHosts, ...event.hosts]) };
+  return {
+    ...scan,
+    hosts: sortHostsByAddress([...unchangedHosts, ...event.hosts]),
+  };
 }

@@ -40,7 +40,7 @@ export interface InstallerSource {
   readInstallSupport(): FactJson;
   /** Runs Android's package parser on `handle`, without and with certificates. */
   parseArchive(handle: number): FactJson;
-  /** Hands the cache file `handle` to the system installer. */
+  /** Passes the cache file `handle` to the system installer. */
   startInstaller(handle: number): FactJson;
 }
 

@@ -3,7 +3,7 @@ import { type Fact, isKnown, type MissingReason } from '../../domain/facts';
 export type FileReadFailure =
   MissingReason | 'noSpace' | 'sizeExceeded' | 'damagedData' | 'cancelled';
 
-/** The bytes of a file could not be obtained. It says nothing of their format. */
+/** The bytes of a file could not be obtained. Their format may be valid. */
 export class FileReadError extends Error {
   constructor(readonly reason: FileReadFailure) {
     super(`File read failed: ${reason}`);

@@ -61,7 +61,7 @@ export async function verifyApk(
   return result.status === 'read' ? result.content : 'notChecked';
 }
 
-/** Hands the system installer a private copy of `uri`, if it still matches. */
+/** Passes a private copy of `uri` to the system installer, if it still matches. */
 export async function installApk(
   reader: FactReader,
   uri: string,

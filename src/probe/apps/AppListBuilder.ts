@@ -9,16 +9,16 @@ export type FieldCache = Map<
   { updatedAt: string | null; fields: Partial<InstalledApp> }
 >;
 
-/** Merges pages into a bare list. An unchanged app keeps its object identity. */
+/** Merges pages into a partial list. An unchanged app keeps its object identity. */
 export class AppListBuilder {
   updateCount = 0;
   private readonly appsByName = new Map<string, InstalledApp>();
 
   constructor(
-    private readonly bareList: AppList,
+    private readonly partialList: AppList,
     private readonly fieldCache: FieldCache,
   ) {
-    for (const app of getValueOrNull(bareList.apps) ?? []) {
+    for (const app of getValueOrNull(partialList.apps) ?? []) {
       this.appsByName.set(app.packageName, app);
     }
   }
@@ -45,10 +45,10 @@ export class AppListBuilder {
   }
 
   buildList(): AppList {
-    const apps = mapFact(this.bareList.apps, () => [
+    const apps = mapFact(this.partialList.apps, () => [
       ...this.appsByName.values(),
     ]);
-    return { ...this.bareList, apps };
+    return { ...this.partialList, apps };
   }
 
   private findCachedFields(app: InstalledApp): Partial<InstalledApp> | null {

@@ -20,7 +20,7 @@ import {
   readAdminPackages,
   readPackageRoles,
   readPackageVisibility,
-} from './bareList';
+} from './partialList';
 import {
   DETAILS_PAGES,
   LABEL_PAGES,

@@ -18,7 +18,7 @@ import {
 import { getValueOrNull } from '../../domain/facts';
 import type { FactReader } from '../factReader';
 import { AppListBuilder, type FieldCache } from './AppListBuilder';
-import { readBareList } from './bareList';
+import { readPartialList } from './partialList';
 import {
   DETAILS_PAGES,
   LABEL_PAGES,
@@ -36,12 +36,12 @@ export interface AppListSnapshot {
 
 /** The one reader of installed apps. No method rejects. */
 export interface PackageReader {
-  /** Reads only the bare list. */
+  /** Reads only the partial list. */
   readAppCounts(): Promise<AppCounts | null>;
-  /** Reads everything afresh, except sizes, which no check needs. */
+  /** Rereads every field, except sizes, which no check needs. */
   readAppList(): Promise<AppList>;
   /**
-   * Emits the bare list, then fuller ones, and completes. Until its page is
+   * Emits the partial list, then each update, and completes. Until its page is
    * read again, an app keeps the slow fields of the previous read.
    */
   observeAppList(): Observable<AppListSnapshot>;
@@ -51,9 +51,9 @@ export function createPackageReader(reader: FactReader): PackageReader {
   const fieldCache: FieldCache = new Map();
 
   async function readAppList(): Promise<AppList> {
-    const bareList = await readBareList(reader);
-    const apps = getValueOrNull(bareList.apps) ?? [];
-    const builder = new AppListBuilder(bareList, fieldCache);
+    const partialList = await readPartialList(reader);
+    const apps = getValueOrNull(partialList.apps) ?? [];
+    const builder = new AppListBuilder(partialList, fieldCache);
     await merge(
       readPages(reader, LABEL_PAGES, apps),
       readPages(reader, DETAILS_PAGES, apps),
@@ -61,9 +61,11 @@ export function createPackageReader(reader: FactReader): PackageReader {
     return builder.buildList();
   }
 
-  function observeSlowFields(bareList: AppList): Observable<AppListSnapshot> {
-    const apps = getValueOrNull(bareList.apps) ?? [];
-    const builder = new AppListBuilder(bareList, fieldCache);
+  function observeSlowFields(
+    partialList: AppList,
+  ): Observable<AppListSnapshot> {
+    const apps = getValueOrNull(partialList.apps) ?? [];
+    const builder = new AppListBuilder(partialList, fieldCache);
     builder.applyCachedFields();
     // Labels come first because search and the default order depend on them.
     const pageStreams = [
@@ -86,9 +88,9 @@ export function createPackageReader(reader: FactReader): PackageReader {
   }
 
   return {
-    readAppCounts: async () => countApps(await readBareList(reader)),
+    readAppCounts: async () => countApps(await readPartialList(reader)),
     readAppList,
     observeAppList: () =>
-      defer(() => readBareList(reader)).pipe(switchMap(observeSlowFields)),
+      defer(() => readPartialList(reader)).pipe(switchMap(observeSlowFields)),
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '../watch/watchFacts';
 import { readDebugSettings, readSelinuxEnforceFile } from './securityFacts';
 
-/** Reads every fact afresh and concurrently. Never rejects. */
+/** Rereads every fact concurrently. Never rejects. */
 export async function readAuditFacts({
   reader,
   packageReader,

@@ -44,7 +44,7 @@ export class CpuSampler {
 
   constructor(private readonly reader: FactReader) {}
 
-  /** Reads the layout afresh, and keeps it for later samples if it is complete. */
+  /** Rereads the layout, and caches it for later samples if it is complete. */
   async readLayout(): Promise<CoreLayout[]> {
     const lists = await this.reader.readFields({
       method: 'readCpuLists',

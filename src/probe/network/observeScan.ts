@@ -23,7 +23,7 @@ import { decodeDatagram, runNativeScan, sendQueries } from './nativeScan';
 
 interface ScanContext {
   reader: FactReader;
-  /** Tells this scan's events from the late events of a cancelled one. */
+  /** Distinguishes this scan's events from the late events of a cancelled one. */
   scanId: number;
   target: ScanTarget;
   availability$: Observable<ScanAvailability>;

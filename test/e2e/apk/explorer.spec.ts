@@ -47,7 +47,7 @@ test('acceptance 11: a corrupt file shows "Not a valid APK" and the cause', asyn
   await expect(preview.getText('The file is cut off')).toBeVisible();
 });
 
-test('an unreadable file says so and opens on Retry', async ({
+test('an unreadable file shows an error and opens on Retry', async ({
   preview,
   page,
 }) => {
@@ -64,7 +64,7 @@ test('an unreadable file says so and opens on Retry', async ({
   await expect(preview.getText('New app')).toBeVisible();
 });
 
-test('several picked files are listed with what they hold', async ({
+test('several picked files are listed with their summaries', async ({
   preview,
 }) => {
   await openExplorer(preview);
@@ -93,7 +93,7 @@ test('an APK in a subdirectory opens from the list', async ({ preview }) => {
   await expect(preview.getButton('File maps.apk')).toBeVisible();
 });
 
-test('a directory without APKs says what Sonda looks for', async ({
+test('a directory without APKs lists the supported file types', async ({
   preview,
 }) => {
   await openExplorer(preview);
@@ -131,7 +131,7 @@ test.describe('a long directory', () => {
   });
 });
 
-test('a file that another app hands over as application/zip opens', async ({
+test('a file that another app sends as application/zip opens', async ({
   preview,
 }) => {
   await preview.panel

@@ -49,7 +49,7 @@ test('usage access replaces the APK size with the storage breakdown', async ({
   await expect(apkNote).toHaveCount(0);
 });
 
-test('an app removed meanwhile says so and leaves the list', async ({
+test('an app removed meanwhile shows a message and leaves the list', async ({
   preview,
 }) => {
   await preview.panel

@@ -22,7 +22,7 @@ async function chooseMenuAction(
 
 test.beforeEach(({ preview }) => preview.open());
 
-test('acceptance 7: a saved report is listed, and a swipe deletes it for good', async ({
+test('acceptance 7: a saved report is listed, and a swipe deletes it permanently', async ({
   preview,
 }) => {
   await saveNewReport(preview, 'Before');
@@ -141,7 +141,7 @@ test('reports are shared as text and as a JSON file', async ({ preview }) => {
   });
 });
 
-test('corrupt reports cost only themselves', async ({ preview }) => {
+test('corrupt reports do not affect the others', async ({ preview }) => {
   await seedReports(preview, ['stock', 'stock', 'stock'], {
     'report/1/summary': '{',
     'report/2/details': '{',

@@ -3,7 +3,10 @@ import type { OpenOptions, Preview } from '../support/Preview';
 const PAUSE_OFFSET_MS = 20_000;
 
 /** Opens the app with a clock that runs normally until `pauseClock`. */
-export async function openWithClock(preview: Preview, options?: OpenOptions) {
+export async function openAppWithClock(
+  preview: Preview,
+  options?: OpenOptions,
+) {
   await preview.page.clock.install();
   await preview.open(options);
   await preview.waitUntilLoaded();

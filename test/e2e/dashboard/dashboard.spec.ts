@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import type { Preview } from '../support/Preview';
-import { openWithClock, pauseClock } from './clock';
+import { openAppWithClock, pauseClock } from './clock';
 
 /** Counts the commands of the chart's line: M starts a segment, L continues it. */
 async function countPathCommands(preview: Preview, commandPattern: RegExp) {
@@ -35,7 +35,7 @@ test('acceptance 2: the CPU chart gains at least 4 points in 5 s', async ({
   preview,
   page,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await pauseClock(preview);
   const initialCount = await countPathCommands(preview, /[ML]/g);
 
@@ -49,7 +49,7 @@ test('the CPU chart leaves a gap for the time in the background', async ({
   preview,
   page,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await pauseClock(preview);
   await page.clock.runFor(2000);
   const initialCount = await countPathCommands(preview, /M/g);
@@ -76,7 +76,7 @@ test('each card opens its detail', async ({ preview }) => {
   ).toBeVisible();
 });
 
-test('the security card invites the first audit, then shows its result', async ({
+test('the security card prompts for the first audit, then shows its result', async ({
   preview,
 }) => {
   await preview.open();

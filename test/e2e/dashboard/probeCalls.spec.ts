@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import type { Preview } from '../support/Preview';
-import { openWithClock, pauseClock } from './clock';
+import { openAppWithClock, pauseClock } from './clock';
 
 async function countAllCalls(preview: Preview) {
   const counts = Object.values(await preview.readCallCounts());
@@ -20,7 +20,7 @@ async function countCallsInTenSeconds(preview: Preview) {
 test('a dashboard behind another tab makes no probe call', async ({
   preview,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   expect(await countCallsInTenSeconds(preview)).toBeGreaterThan(0);
 
   await preview.openTab('Settings');
@@ -31,7 +31,7 @@ test('a dashboard behind another tab makes no probe call', async ({
 test('a dashboard in the background makes no probe call', async ({
   preview,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await preview.panel.getByLabel('Sonda is in the foreground').uncheck();
   expect(await countCallsInTenSeconds(preview)).toBe(0);
 });
@@ -39,7 +39,7 @@ test('a dashboard in the background makes no probe call', async ({
 test('a live category in the background makes no probe call', async ({
   preview,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await preview.openTab('Device');
   await preview.app.getByTestId('category-cpu').click();
   await expect(preview.app.getByTestId('category-hero')).toBeVisible();
@@ -52,7 +52,7 @@ test('a live category in the background makes no probe call', async ({
 test('only visible cards are read, at the chosen interval', async ({
   preview,
 }) => {
-  await openWithClock(preview, {
+  await openAppWithClock(preview, {
     settings: { dashboardCards: ['ram'], refreshSec: 5 },
   });
   expect(await countCallsInTenSeconds(preview)).toBe(2);

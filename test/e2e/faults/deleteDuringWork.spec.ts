@@ -1,5 +1,5 @@
 import { SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
-import { openWithClock } from '../dashboard/clock';
+import { openAppWithClock } from '../dashboard/clock';
 import { expect, test } from '../support/fixtures';
 import { openNetworkScan, startStalledScan } from '../support/networkScan';
 import type { Preview } from '../support/Preview';
@@ -45,7 +45,7 @@ for (const [name, startTask] of Object.entries(SLOW_TASKS)) {
     preview,
     page,
   }) => {
-    await openWithClock(preview);
+    await openAppWithClock(preview);
     await startTask(preview);
     await returnToTabs(preview);
     await preview.openTab('Settings');

@@ -4,7 +4,7 @@ import { openApkDetail, openCustomRun } from '../apk/explorerActions';
 import { openAttestation } from '../attestation/attestationActions';
 import { openHistory, openSaveDialog, runAudit } from '../audit/auditSteps';
 import { seedReports } from '../audit/seedReports';
-import { openWithClock, pauseClock } from '../dashboard/clock';
+import { openAppWithClock, pauseClock } from '../dashboard/clock';
 import { expect, test } from '../support/fixtures';
 import { openNetworkScan } from '../support/networkScan';
 import type { Preview } from '../support/Preview';
@@ -81,7 +81,7 @@ async function countSavedReports(preview: Preview) {
 }
 
 test('a double tap runs each command once', async ({ preview }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   for (const { method, labelKey, navigate } of COMMAND_BUTTONS) {
     await returnToTabs(preview);
     await navigate(preview);
@@ -97,7 +97,7 @@ test('a double tap runs each command once', async ({ preview }) => {
 test('a double tap on a row opens Android’s settings once', async ({
   preview,
 }) => {
-  await openWithClock(preview, { settings: { onboardingDone: false } });
+  await openAppWithClock(preview, { settings: { onboardingDone: false } });
 
   await tapTwice(preview, preview.getButton(/Grant usage access/));
 
@@ -105,7 +105,7 @@ test('a double tap on a row opens Android’s settings once', async ({
 });
 
 test('a double tap saves one report', async ({ preview }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await runAudit(preview);
   await openSaveDialog(preview);
 
@@ -115,7 +115,7 @@ test('a double tap saves one report', async ({ preview }) => {
 });
 
 test('a double tap deletes one report', async ({ preview }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await seedReports(preview, ['silent', 'silent', 'silent']);
   await openHistory(preview);
   await preview
@@ -134,7 +134,7 @@ test('a dialog ignores the second tap of the double tap that opened it', async (
   preview,
   page,
 }) => {
-  await openWithClock(preview);
+  await openAppWithClock(preview);
   await preview.openTab('Settings');
   await preview.app.getByTestId('delete-all').click({ trial: true });
   await pauseClock(preview);

@@ -1,5 +1,5 @@
 import type { FaultKind } from '../../../dev/phones/faults';
-import { openWithClock } from '../dashboard/clock';
+import { openAppWithClock } from '../dashboard/clock';
 import { expect, test } from '../support/fixtures';
 import type { Preview } from '../support/Preview';
 import {
@@ -40,7 +40,9 @@ async function openNestedScreen(
 
 test.use({ reducedMotion: 'reduce' });
 
-test.beforeEach(({ preview }) => openWithClock(preview, { phone: 'watched' }));
+test.beforeEach(({ preview }) =>
+  openAppWithClock(preview, { phone: 'watched' }),
+);
 
 for (const kind of SCREEN_FAULT_KINDS) {
   test(`each top-level screen finishes loading under "${kind}" faults`, async ({

@@ -110,7 +110,9 @@ test('a report of the fixture opens', async ({ preview }) => {
   ).toBeVisible();
 });
 
-test('a last audit with corrupt details says so', async ({ preview }) => {
+test('a last audit with corrupt details shows an error', async ({
+  preview,
+}) => {
   await openStore(preview, corruptKeys(/\/(details|inventory|baseline)$/));
 
   await preview.openTab('Security');

@@ -20,7 +20,7 @@ test('the core bars follow the CPU load', async ({ preview }) => {
   await expect(preview.app.getByLabel('Core 8: 2,914 MHz')).toBeVisible();
 });
 
-test('a core that goes offline says so', async ({ preview }) => {
+test('a core that goes offline is labelled offline', async ({ preview }) => {
   await preview.open();
   await openCategory(preview, 'cpu');
 

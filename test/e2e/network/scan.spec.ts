@@ -63,7 +63,7 @@ test('the second scan marks the new device and lists the one that left', async (
   ]);
 });
 
-test('a scan goes on while another tab is open', async ({ preview }) => {
+test('a scan continues while another tab is open', async ({ preview }) => {
   await startStalledScan(preview);
   await preview.goBack();
   await preview.openTab('Settings');

@@ -36,7 +36,7 @@ test('granting location reveals the SSID', async ({ preview }) => {
   await expect(getRow(preview, SSID_LABEL)).toContainText('Maple Street');
 });
 
-test('a permission denied for good is granted through the app settings', async ({
+test('a permanently denied permission is granted through the app settings', async ({
   preview,
 }) => {
   await setLocationPermissions(preview, 'blocked');

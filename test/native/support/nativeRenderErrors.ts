@@ -11,7 +11,7 @@ function getText(node) {
 }
 
 // Yoga ignores the basis of a row's only flexible child if it grows and shrinks.
-function isWrappingDefeated(node) {
+function isFlexWrapIgnored(node) {
   if (getStyle(node).flexWrap !== 'wrap' || node.children.length < 2)
     return false;
   const flexibleStyles = node.children
@@ -31,7 +31,7 @@ export function listNativeRenderErrors(node) {
   const errors = node.children
     .filter(child => typeof child === 'string')
     .map(text => `String outside <Text>: "${text}"`);
-  if (isWrappingDefeated(node))
+  if (isFlexWrapIgnored(node))
     errors.push(
       `flexShrink prevents this row from wrapping: "${getText(node)}"`,
     );

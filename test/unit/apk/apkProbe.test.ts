@@ -93,7 +93,7 @@ describe('parseApk', () => {
     ['readFileRange', 'throw', 'error'],
     ['readFileRange', 'invalid', 'error'],
   ])(
-    'does not call a file invalid if %s has the fault %s',
+    'does not report a file as invalid if %s has the fault %s',
     async (method, fault, reason) => {
       phone.system.setState({ faults: { [method]: fault } });
       expect(await probe.parseApk(registerFile())).toEqual({
@@ -126,7 +126,7 @@ describe('verifyApk', () => {
 });
 
 describe('installApk', () => {
-  test('does not hand over a file that has changed', async () => {
+  test('does not install a file that has changed', async () => {
     const { uri, file } = await inspectFile();
     replaceFile(uri);
     expect(await probe.installApk(uri, file)).toBe('fileChanged');
@@ -140,7 +140,7 @@ describe('installApk', () => {
   });
 });
 
-test('an app that the maker hides is not reported as uninstalled', async () => {
+test('an app that the manufacturer hides is not reported as uninstalled', async () => {
   phone.apps.setState({ hasVendorFilter: true });
   expect(
     (await probe.getInstallTarget(PACKAGE_NAMES.chat)).installedApp,

@@ -134,7 +134,7 @@ test.each([
   await expect(readFromBytes(bytes)).rejects.toMatchObject({ reason });
 });
 
-test('passes on the error of a failing source, whichever read fails', async () => {
+test('propagates the error of a failing source, whichever read fails', async () => {
   const parts = buildApkParts({
     application: { label: { reference: 0x7f010000 } },
     resources: [{ values: ['Maps'] }],

@@ -81,7 +81,7 @@ describe.each(FAULT_KINDS)('with a %s fault', fault => {
   });
 });
 
-test('one hanging page costs only its own 40 apps', async () => {
+test('one hanging page affects only its own 40 apps', async () => {
   const { source, probe } = createStockProbe();
   jest
     .spyOn(source, 'readPackageDetails')
@@ -119,7 +119,7 @@ test('an app with no permissions, label, install time or APK still lists', async
   });
 });
 
-test('an invalid field costs only that field', async () => {
+test('an invalid field affects only that field', async () => {
   const entry = {
     packageName: 'android',
     flags: 1,

@@ -14,7 +14,7 @@ export const CHALLENGE = Uint8Array.from(
   (_, index) => index + 1,
 );
 export const INTERMEDIATE = encodeCertificate({ commonName: 'Batch key' });
-export const FOREIGN_ROOT = encodeCertificate({
+export const UNTRUSTED_ROOT = encodeCertificate({
   commonName: 'Key Attestation CA1',
 });
 export const GOOGLE_ROOT = encodeCertificate({

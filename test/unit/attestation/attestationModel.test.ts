@@ -5,7 +5,7 @@ import { createI18n } from '../../../src/i18n/createI18n';
 import { getFormatter } from '../../../src/i18n/formatter';
 import { judgeChain } from './attestationFixtures';
 
-function compareWithSystem(system: Partial<BootClaims>) {
+function compareClaimsWithSystem(system: Partial<BootClaims>) {
   const judgement = judgeChain({ system }) as AttestationJudgement;
   return listClaimComparisons(
     judgement,
@@ -15,7 +15,7 @@ function compareWithSystem(system: Partial<BootClaims>) {
 }
 
 test('different patch months are shown side by side', () => {
-  expect(compareWithSystem({ patchMonth: '2027-01' })).toContainEqual({
+  expect(compareClaimsWithSystem({ patchMonth: '2027-01' })).toContainEqual({
     name: 'patchMonth',
     agreement: 'different',
     attestedText: 'Dec 2026',
@@ -24,7 +24,7 @@ test('different patch months are shown side by side', () => {
 });
 
 test('a claim that the system does not make is not compared', () => {
-  expect(compareWithSystem({ isLocked: null })).toContainEqual({
+  expect(compareClaimsWithSystem({ isLocked: null })).toContainEqual({
     name: 'isLocked',
     agreement: 'notCompared',
     attestedText: 'Locked',

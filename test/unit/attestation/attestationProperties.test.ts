@@ -8,7 +8,7 @@ import {
   CHALLENGE,
   createLeaf,
   createRecord,
-  FOREIGN_ROOT,
+  UNTRUSTED_ROOT,
   GOOGLE_ROOT,
   INTERMEDIATE,
   judgeChain,
@@ -64,7 +64,7 @@ test('unknown tags and tag order do not change the record', () => {
   );
 });
 
-test('a chain is vouched for exactly when its challenge, links and root all hold', () => {
+test('a chain is trusted exactly when its challenge, links and root all hold', () => {
   fc.assert(
     fc.property(
       fc.oneof(fc.constant(CHALLENGE), fc.uint8Array({ maxLength: 64 })),
@@ -72,7 +72,7 @@ test('a chain is vouched for exactly when its challenge, links and root all hold
         minLength: 1,
         maxLength: 4,
       }),
-      fc.constantFrom(GOOGLE_ROOT, FOREIGN_ROOT),
+      fc.constantFrom(GOOGLE_ROOT, UNTRUSTED_ROOT),
       (challenge, linkResults, root) => {
         const result = judgeChain({
           leaf: createLeaf({ challenge }),
@@ -80,7 +80,7 @@ test('a chain is vouched for exactly when its challenge, links and root all hold
           linkSignatures: linkResults.map(value => ({ value })),
         });
         expect(result).toMatchObject({
-          isVouchedFor:
+          isChainTrusted:
             toHex(challenge) === toHex(CHALLENGE) &&
             !linkResults.includes(false) &&
             root === GOOGLE_ROOT,

@@ -6,7 +6,7 @@ import {
 import {
   createLeaf,
   createRecord,
-  FOREIGN_ROOT,
+  UNTRUSTED_ROOT,
   GOOGLE_ROOT,
   INTERMEDIATE,
   judgeChain,
@@ -96,7 +96,10 @@ describe('a trusted chain', () => {
       'verified',
     ],
   ] as const)('judges %s', (_, options, verdict) => {
-    expect(judgeChain(options)).toMatchObject({ verdict, isVouchedFor: true });
+    expect(judgeChain(options)).toMatchObject({
+      verdict,
+      isChainTrusted: true,
+    });
   });
 });
 
@@ -129,7 +132,7 @@ describe('an untrusted chain', () => {
     ],
     [
       'a foreign root with Google’s name',
-      { issuers: [INTERMEDIATE, FOREIGN_ROOT] },
+      { issuers: [INTERMEDIATE, UNTRUSTED_ROOT] },
       'foreignRoot',
     ],
     [
@@ -159,8 +162,11 @@ describe('an untrusted chain', () => {
       },
       'outdated',
     ],
-  ] as const)('is not vouched for with %s', (_, options, verdict) => {
-    expect(judgeChain(options)).toMatchObject({ verdict, isVouchedFor: false });
+  ] as const)('is not trusted with %s', (_, options, verdict) => {
+    expect(judgeChain(options)).toMatchObject({
+      verdict,
+      isChainTrusted: false,
+    });
   });
 
   test.each([

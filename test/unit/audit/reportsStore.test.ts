@@ -13,20 +13,20 @@ beforeEach(async () => {
 });
 
 /** Returns the state of a new store over the same storage, as after a restart. */
-function loadState() {
+function loadReportsState() {
   return createReportsStore(new StoreScope(services)).getState();
 }
 
 function listNames() {
-  return loadState().reports.map(report => report.name);
+  return loadReportsState().reports.map(report => report.name);
 }
 
 function saveReports(reportCount: number) {
-  const { saveReport } = loadState();
+  const { saveReport } = loadReportsState();
   for (let number = 1; number <= reportCount; number += 1) {
     saveReport(audit, `Report ${number}`);
   }
-  return loadState().reports;
+  return loadReportsState().reports;
 }
 
 function failSummaryWrites() {
@@ -38,8 +38,8 @@ function failSummaryWrites() {
 }
 
 test('a saved report reads back unchanged, with its name trimmed', () => {
-  loadState().saveReport(audit, '  Before ');
-  const [summary] = loadState().reports;
+  loadReportsState().saveReport(audit, '  Before ');
+  const [summary] = loadReportsState().reports;
   expect(summary).toMatchObject({ ...audit.summary, name: 'Before' });
   expect(readReportDetails(services.storage, summary.id)).toEqual(
     audit.details,
@@ -49,27 +49,27 @@ test('a saved report reads back unchanged, with its name trimmed', () => {
 test('listing reads only summaries', () => {
   const [{ id }] = saveReports(1);
   const getString = jest.spyOn(services.storage, 'getString');
-  loadState();
+  loadReportsState();
   expect(getString.mock.calls).toEqual([[`report/${id}/summary`]]);
 });
 
 test('renaming keeps the order of the reports', () => {
   const [, oldest] = saveReports(2);
-  loadState().renameReport(oldest, 'First');
+  loadReportsState().renameReport(oldest, 'First');
   expect(listNames()).toEqual(['Report 2', 'First']);
 });
 
 test('deleting removes every key of the report', () => {
   const [{ id }] = saveReports(1);
-  loadState().deleteReport(id);
+  loadReportsState().deleteReport(id);
   expect(services.storage.getAllKeys()).toEqual([]);
 });
 
 test('undo restores the summary and the details', () => {
   const reports = saveReports(1);
-  const state = loadState();
+  const state = loadReportsState();
   state.undoDeletion(state.deleteReport(reports[0].id));
-  expect(loadState().reports).toEqual(reports);
+  expect(loadReportsState().reports).toEqual(reports);
   expect(readReportDetails(services.storage, reports[0].id)).toEqual(
     audit.details,
   );
@@ -84,7 +84,7 @@ test('the 51st report replaces the oldest', () => {
 test('a new report is kept at the limit even when the clock was set back', () => {
   saveReports(50);
   const summary = { ...audit.summary, createdAt: '2001-01-01T00:00:00.000Z' };
-  loadState().saveReport({ ...audit, summary }, 'Backdated');
+  loadReportsState().saveReport({ ...audit, summary }, 'Backdated');
   expect(listNames()).toContain('Backdated');
 });
 
@@ -92,15 +92,15 @@ test('a failed save at the limit changes no key', () => {
   saveReports(50);
   const expectedKeys = services.storage.getAllKeys();
   failSummaryWrites();
-  expect(loadState().saveReport(audit, 'Unsaved')).toBe(false);
+  expect(loadReportsState().saveReport(audit, 'Unsaved')).toBe(false);
   expect(services.storage.getAllKeys()).toEqual(expectedKeys);
 });
 
 test('a failed undo is reported', () => {
   const [{ id }] = saveReports(1);
-  const entries = loadState().deleteReport(id);
+  const entries = loadReportsState().deleteReport(id);
   failSummaryWrites();
-  expect(loadState().undoDeletion(entries)).toBe(false);
+  expect(loadReportsState().undoDeletion(entries)).toBe(false);
 });
 
 test.each([
@@ -108,11 +108,11 @@ test.each([
   '{"version":2,"data":{}}',
   '{"version":1,"data":{"score":"x"}}',
   'null',
-])('the corrupt summary %s costs only its own report', text => {
+])('the corrupt summary %s affects only its own report', text => {
   const [, { id }] = saveReports(3);
   services.storage.set(`report/${id}/summary`, text);
   expect(listNames()).toEqual(['Report 3', 'Report 1']);
-  expect(loadState().unreadableIds).toEqual([id]);
+  expect(loadReportsState().unreadableIds).toEqual([id]);
 });
 
 test('saving leaves the parts of an unreadable report in storage', () => {

@@ -74,7 +74,7 @@ test('a dump decides only the checks whose facts it holds', async () => {
 });
 
 test.each(FAULT_KINDS)(
-  'the fault %s costs only the check that needs the call',
+  'the fault %s affects only the check that needs the call',
   async fault => {
     jest.useFakeTimers();
     const phone = createSimulatedPhone('stock');

@@ -85,7 +85,7 @@ describe.each([
   );
 });
 
-test('a failed page of labels costs only its own packages', async () => {
+test('a failed page of labels affects only its own packages', async () => {
   const { source } = createPermittedPhone('crowded');
   const readPackageLabels = jest
     .fn(source.readPackageLabels)

@@ -161,11 +161,11 @@ test.each([
   ],
 ])(
   'a private value in %s is not captured',
-  async (_location, method, plantValue) => {
+  async (_location, method, injectValue) => {
     const source = editResponse(
       createPermittedPhone('managed').source,
       method,
-      plantValue,
+      injectValue,
     );
     expect(await source[method]()).toContain(PRIVATE_TEXT);
     expect(await captureText(source)).not.toContain(PRIVATE_TEXT);
@@ -184,14 +184,17 @@ test('a rejected call keeps its exception class and loses its message', async ()
 test.each([
   ['a field that is not on the allow-list', addFieldToEveryObject],
   ['text in a numeric field', replaceEveryNumber],
-])('%s is not captured from any response', async (_description, plantValue) => {
-  const source = await editEveryResponse(
-    createPermittedPhone('managed').source,
-    plantValue,
-  );
-  expect(await source.readDisplay()).toContain(PRIVATE_TEXT);
-  expect(await captureText(source)).not.toContain(PRIVATE_TEXT);
-});
+])(
+  '%s is not captured from any response',
+  async (_description, injectValue) => {
+    const source = await editEveryResponse(
+      createPermittedPhone('managed').source,
+      injectValue,
+    );
+    expect(await source.readDisplay()).toContain(PRIVATE_TEXT);
+    expect(await captureText(source)).not.toContain(PRIVATE_TEXT);
+  },
+);
 
 test('a capture starts no scan, listener or key generation', async () => {
   const { source, calledMethods } = createPermittedPhone();

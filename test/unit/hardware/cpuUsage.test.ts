@@ -72,7 +72,7 @@ describe('idle time', () => {
     [1000, 0],
     [3000, 50],
   ])(
-    'lets a clock of %d kHz decide for a core whose counter is constant',
+    'uses a clock of %d kHz for a core whose counter is constant',
     (frequencyKhz, expectedPct) => {
       const usage = calculateUsage(
         [{ idleUs: 0 }, { idleUs: 7 }],

@@ -55,7 +55,7 @@ test('a denied counter is not requested again', async () => {
   expect(readCpuSample.mock.calls).toEqual([[8, false, true]]);
 });
 
-test('the first usage after a pause owes nothing to the time before it', async () => {
+test('the first usage after a pause excludes the time before it', async () => {
   const { phone, probe } = createTestPhone();
   phone.hardware.setState({ cpuLoadPct: 100 });
   await probe.getCpuUsage();

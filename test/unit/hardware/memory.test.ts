@@ -46,7 +46,7 @@ test.each([
   },
 );
 
-test('SwapCached is not taken for Cached', () => {
+test('SwapCached is not parsed as Cached', () => {
   const meminfo = createFact('SwapCached:   7 kB\nCached:  100 kB');
 
   expect(createMemory(INFO, { ...DETAILS, meminfo }).cachedB).toBe(102_400);

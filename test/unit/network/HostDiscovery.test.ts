@@ -45,7 +45,7 @@ beforeEach(() => {
   discovery.takeChangedHosts();
 });
 
-test('a new host is asked for its name, and so is the gateway', () => {
+test('a new host is queried for its name, and so is the gateway', () => {
   discovery.addHost(HOST);
   expect(takeDestinations()).toEqual([
     '192.168.1.1:53',
@@ -103,7 +103,7 @@ test('a repeated reply changes nothing', () => {
   expect(takeChangedAddresses()).toEqual([]);
 });
 
-test('the second round asks only the hosts that have no hostname', () => {
+test('the second round queries only the hosts that have no hostname', () => {
   discovery.addHost('192.168.1.21');
   discovery.addReply({ address: HOST, port: 5353, payload: HOSTNAME_REPLY });
   discovery.takeQueries();

@@ -93,7 +93,7 @@ test.each([
   },
 );
 
-test('the newest of two matching labels wins', () => {
+test('the newest of two matching labels takes precedence', () => {
   const newerLabel = {
     ...NAMED_LABEL,
     ssidHash: null,

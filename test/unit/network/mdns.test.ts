@@ -98,7 +98,7 @@ test.each([
   });
 });
 
-test("does not take a file server's icon for its model", () => {
+test("does not read a file server's icon as its model", () => {
   expect(
     readService('_device-info._tcp', 'NAS', ['model=Xserve']).model,
   ).toBeNull();

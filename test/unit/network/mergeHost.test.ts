@@ -8,7 +8,7 @@ function mergeAttributes(attributes: Attribute[]) {
   return mergeHost('192.168.1.20', attributes, HOME_TARGET);
 }
 
-test('the attribute with the highest priority wins', () => {
+test('the attribute with the highest priority is used', () => {
   const host = mergeAttributes([
     { field: 'hostname', value: 'NAS', priority: 0 },
     { field: 'hostname', value: 'nas.local', priority: 2 },

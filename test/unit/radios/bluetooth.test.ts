@@ -25,7 +25,7 @@ function createDevice(
   };
 }
 
-function deriveWith(overrides: Partial<BluetoothFacts>) {
+function deriveTestBluetooth(overrides: Partial<BluetoothFacts>) {
   return deriveBluetooth({
     ...createBluetoothFacts(createGrantedPhone()),
     ...overrides,
@@ -36,7 +36,7 @@ function listDevicesNamed(
   name: string,
   overrides: Partial<BluetoothFacts> = {},
 ) {
-  const { devices } = deriveWith(overrides);
+  const { devices } = deriveTestBluetooth(overrides);
   return Array.isArray(devices)
     ? devices.filter(device => device.name === name)
     : [];
@@ -52,7 +52,9 @@ describe('deriveBluetooth', () => {
   });
 
   test('a denied permission leaves the adapter status readable', () => {
-    expect(deriveWith({ bondedDevices: { missing: 'denied' } })).toMatchObject({
+    expect(
+      deriveTestBluetooth({ bondedDevices: { missing: 'denied' } }),
+    ).toMatchObject({
       status: 'on',
       devices: DENIED,
     });
@@ -60,7 +62,7 @@ describe('deriveBluetooth', () => {
 
   test('a device without an adapter needs no permission', () => {
     expect(
-      deriveWith({
+      deriveTestBluetooth({
         hasAdapter: { value: false },
         bondedDevices: { missing: 'denied' },
       }),

@@ -9,7 +9,7 @@ const UNREADABLE_SETTINGS: Partial<WifiFacts> = {
   privateDnsSpecifier: { missing: 'denied' },
 };
 
-function deriveWith(
+function deriveTestPrivateDns(
   state: Partial<RadiosState>,
   overrides: Partial<WifiFacts> = {},
 ) {
@@ -21,7 +21,10 @@ function deriveWith(
 
 test('the link reveals the hostname when the setting is unreadable', () => {
   expect(
-    deriveWith({ privateDnsSetting: 'hostname' }, UNREADABLE_SETTINGS),
+    deriveTestPrivateDns(
+      { privateDnsSetting: 'hostname' },
+      UNREADABLE_SETTINGS,
+    ),
   ).toEqual({
     mode: 'hostname',
     hostname: 'dns.example.com',
@@ -31,7 +34,10 @@ test('the link reveals the hostname when the setting is unreadable', () => {
 
 test('the setting reveals the hostname when there is no network', () => {
   expect(
-    deriveWith({ privateDnsSetting: 'hostname', connectionType: 'none' }),
+    deriveTestPrivateDns({
+      privateDnsSetting: 'hostname',
+      connectionType: 'none',
+    }),
   ).toEqual({
     mode: 'hostname',
     hostname: 'dns.example.com',
@@ -40,14 +46,16 @@ test('the setting reveals the hostname when there is no network', () => {
 });
 
 test('a specifier left over from hostname mode is ignored', () => {
-  expect(deriveWith({ privateDnsSetting: 'off' })).toMatchObject({
+  expect(deriveTestPrivateDns({ privateDnsSetting: 'off' })).toMatchObject({
     mode: 'off',
     hostname: null,
   });
 });
 
 test('automatic mode is reported even if the resolver does not encrypt', () => {
-  expect(deriveWith({ privateDnsSetting: 'opportunistic' })).toMatchObject({
+  expect(
+    deriveTestPrivateDns({ privateDnsSetting: 'opportunistic' }),
+  ).toMatchObject({
     mode: 'automatic',
     isActive: false,
   });
@@ -58,25 +66,26 @@ test('an active link without a server name proves automatic mode', () => {
   const defaultLink = {
     value: { addresses: [], gateways: [], dnsServers: [], privateDns },
   };
-  expect(deriveWith({ privateDnsSetting: 'unset' }, { defaultLink }).mode).toBe(
-    'automatic',
-  );
+  expect(
+    deriveTestPrivateDns({ privateDnsSetting: 'unset' }, { defaultLink }).mode,
+  ).toBe('automatic');
 });
 
 test('an inactive link without a setting is off or automatic', () => {
-  expect(deriveWith({ privateDnsSetting: 'unset' }).mode).toBe(
+  expect(deriveTestPrivateDns({ privateDnsSetting: 'unset' }).mode).toBe(
     'offOrAutomatic',
   );
 });
 
 test('the mode is unknown without a link and a setting', () => {
   expect(
-    deriveWith({ connectionType: 'none' }, UNREADABLE_SETTINGS).mode,
+    deriveTestPrivateDns({ connectionType: 'none' }, UNREADABLE_SETTINGS).mode,
   ).toBeNull();
 });
 
 test('API 27 has no private DNS', () => {
   expect(
-    deriveWith({ privateDnsSetting: 'unset' }, { sdk: { value: 27 } }).mode,
+    deriveTestPrivateDns({ privateDnsSetting: 'unset' }, { sdk: { value: 27 } })
+      .mode,
   ).toBe('unsupported');
 });

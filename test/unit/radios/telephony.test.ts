@@ -104,7 +104,7 @@ test('deriveCellular omits empty slots', () => {
 });
 
 describe('deriveSubscription', () => {
-  function deriveWith(overrides: Partial<SubscriptionFacts>) {
+  function deriveTestSubscription(overrides: Partial<SubscriptionFacts>) {
     return deriveSubscription(
       { ...HOME_SUBSCRIPTION, ...overrides },
       { value: 1 },
@@ -121,7 +121,7 @@ describe('deriveSubscription', () => {
   ])(
     'data type %i with voice type %i is %s',
     (dataType, voiceType, expected) => {
-      const { networkType } = deriveWith({
+      const { networkType } = deriveTestSubscription({
         dataNetworkType: { value: dataType },
         voiceNetworkType: { value: voiceType },
       });
@@ -130,7 +130,9 @@ describe('deriveSubscription', () => {
   );
 
   test('a 5G icon over LTE does not change the network type', () => {
-    expect(deriveWith({ overrideNetworkType: { value: 3 } })).toMatchObject({
+    expect(
+      deriveTestSubscription({ overrideNetworkType: { value: 3 } }),
+    ).toMatchObject({
       networkType: '4G LTE',
       has5gOverride: true,
     });
@@ -138,7 +140,7 @@ describe('deriveSubscription', () => {
 
   test('standalone 5G is not an override', () => {
     expect(
-      deriveWith({
+      deriveTestSubscription({
         dataNetworkType: { value: 20 },
         overrideNetworkType: { value: 5 },
       }).has5gOverride,
@@ -152,12 +154,13 @@ describe('deriveSubscription', () => {
     [[], null],
   ])('cell signals %j give %s', (cellSignalsDbm, expected) => {
     expect(
-      deriveWith({ cellSignalsDbm: { value: cellSignalsDbm } }).signalDbm,
+      deriveTestSubscription({ cellSignalsDbm: { value: cellSignalsDbm } })
+        .signalDbm,
     ).toBe(expected);
   });
 
   test('the placeholders of an unregistered modem become null', () => {
-    const { networkOperator } = deriveWith({
+    const { networkOperator } = deriveTestSubscription({
       networkOperatorName: { value: '' },
       networkOperator: { value: '00000' },
       networkCountryIso: { value: '' },
@@ -167,7 +170,8 @@ describe('deriveSubscription', () => {
 
   test('a three-digit MNC keeps its leading zero', () => {
     expect(
-      deriveWith({ simOperator: { value: '999070' } }).simOperator.code,
+      deriveTestSubscription({ simOperator: { value: '999070' } }).simOperator
+        .code,
     ).toBe('999-070');
   });
 });

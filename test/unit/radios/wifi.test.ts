@@ -20,12 +20,12 @@ const SENTINEL_WIFI_INFO: WifiInfo = {
   standard: { value: 0 },
 };
 
-function deriveWith(overrides: Partial<WifiFacts>) {
+function deriveTestWifi(overrides: Partial<WifiFacts>) {
   return deriveWifi({ ...createWifiFacts(createGrantedPhone()), ...overrides });
 }
 
-function deriveRedacted(access: Partial<LocationAccess>, sdk = 36) {
-  return deriveWith({
+function deriveRedactedWifi(access: Partial<LocationAccess>, sdk = 36) {
+  return deriveTestWifi({
     sdk: { value: sdk },
     wifiInfo: { value: SENTINEL_WIFI_INFO },
     locationAccess: {
@@ -50,13 +50,17 @@ describe('SSID', () => {
     ['0x', null],
   ])('%s is parsed as %s', (ssid, expected) => {
     expect(
-      deriveWith({ wifiInfo: { value: { ...SENTINEL_WIFI_INFO, ssid } } }).ssid,
+      deriveTestWifi({ wifiInfo: { value: { ...SENTINEL_WIFI_INFO, ssid } } })
+        .ssid,
     ).toBe(expected);
   });
 
   test('is denied without a location permission', () => {
     expect(
-      deriveRedacted({ hasFinePermission: false, hasCoarsePermission: false }),
+      deriveRedactedWifi({
+        hasFinePermission: false,
+        hasCoarsePermission: false,
+      }),
     ).toMatchObject({
       ssid: DENIED,
       locationRestriction: 'locationDenied',
@@ -64,7 +68,7 @@ describe('SSID', () => {
   });
 
   test('is denied with coarse location only, from API 29', () => {
-    expect(deriveRedacted({ hasFinePermission: false }, 29)).toMatchObject({
+    expect(deriveRedactedWifi({ hasFinePermission: false }, 29)).toMatchObject({
       ssid: DENIED,
       locationRestriction: 'approximateOnly',
     });
@@ -72,32 +76,32 @@ describe('SSID', () => {
 
   test('is not restricted by coarse location on API 28', () => {
     expect(
-      deriveRedacted({ hasFinePermission: false }, 28).locationRestriction,
+      deriveRedactedWifi({ hasFinePermission: false }, 28).locationRestriction,
     ).toBeNull();
   });
 
   test('is unavailable, not denied, while location is disabled', () => {
-    expect(deriveRedacted({ isEnabled: { value: false } })).toMatchObject({
+    expect(deriveRedactedWifi({ isEnabled: { value: false } })).toMatchObject({
       ssid: null,
       locationRestriction: 'locationOff',
     });
   });
 
   test('of the previous network is dropped after a disconnection', () => {
-    expect(deriveWith({ isConnected: { value: false } }).ssid).toBeNull();
+    expect(deriveTestWifi({ isConnected: { value: false } }).ssid).toBeNull();
   });
 });
 
 test('the redacted BSSID is dropped', () => {
   expect(
-    deriveWith({
+    deriveTestWifi({
       wifiInfo: { value: { ...SENTINEL_WIFI_INFO, ssid: '"Home"' } },
     }).bssid,
   ).toBeNull();
 });
 
 test('radio sentinels become null', () => {
-  expect(deriveRedacted({}).radio).toEqual({
+  expect(deriveRedactedWifi({}).radio).toEqual({
     frequencyMHz: null,
     channel: null,
     standard: null,
@@ -107,7 +111,9 @@ test('radio sentinels become null', () => {
 });
 
 test('a failed network lookup is not reported as disconnected', () => {
-  expect(deriveWith({ isConnected: { missing: 'error' } }).status).toBeNull();
+  expect(
+    deriveTestWifi({ isConnected: { missing: 'error' } }).status,
+  ).toBeNull();
 });
 
 describe('findWifiChannel', () => {

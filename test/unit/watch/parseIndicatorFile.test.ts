@@ -23,7 +23,7 @@ function parseText(text: string) {
   return parseIndicatorFile(Buffer.from(text));
 }
 
-function parseWithCertificate(certificate: string) {
+function parseEntryWithCertificate(certificate: string) {
   return parseText(SAMPLE_YAML.replace(LISTED_SHA1.toUpperCase(), certificate));
 }
 
@@ -42,14 +42,14 @@ test.each([
 });
 
 test('accepts a fingerprint with colons', () => {
-  expect(parseWithCertificate(Array(20).fill('A1').join(':'))).toEqual(
+  expect(parseEntryWithCertificate(Array(20).fill('A1').join(':'))).toEqual(
     SAMPLE_RESULT,
   );
 });
 
 test('keeps a fingerprint that looks like a number', () => {
   const sha1 = `${'1'.repeat(37)}e10`;
-  expect(parseWithCertificate(sha1)).toHaveProperty(
+  expect(parseEntryWithCertificate(sha1)).toHaveProperty(
     'entries.0.certificateSha1s',
     [sha1],
   );
@@ -59,7 +59,7 @@ test.each([
   ['the AOSP test key', '61ED377E85D386A8DFEE6B864BD85B0BFAA5AF81'],
   ['a SHA-256 fingerprint', 'AB'.repeat(32)],
 ])('skips and counts %s', (_description, certificate) => {
-  expect(parseWithCertificate(certificate)).toMatchObject({
+  expect(parseEntryWithCertificate(certificate)).toMatchObject({
     entries: [{ certificateSha1s: [] }, {}],
     skippedValueCount: 1,
   });

@@ -17,7 +17,7 @@ import {
   type TestApp,
 } from './surveySupport';
 
-async function surveyWithServices(overrides: Partial<EnabledServices>) {
+async function surveyAppsWithServices(overrides: Partial<EnabledServices>) {
   const facts = await createFakeDeviceProbe().getSurveyFacts();
   const services = mapFact(facts.services, value => ({
     ...value,
@@ -93,8 +93,8 @@ describe('findPowerHolders', () => {
     ]);
   });
 
-  test('unites the two accessibility sources', async () => {
-    const survey = await surveyWithServices({
+  test('merges the two accessibility sources', async () => {
+    const survey = await surveyAppsWithServices({
       accessibilitySetting: {
         value: `:${PACKAGE_NAMES.chat}/.First:${PACKAGE_NAMES.chat}/.Second`,
       },
@@ -110,7 +110,7 @@ describe('findPowerHolders', () => {
   });
 
   test('an unset setting means that no app holds the power', async () => {
-    const survey = await surveyWithServices({
+    const survey = await surveyAppsWithServices({
       notificationListenerSetting: { missing: 'absent' },
     });
     expect(findPowerHolders(survey, 'notifications')).toMatchObject({
@@ -120,7 +120,7 @@ describe('findPowerHolders', () => {
   });
 
   test('a denied setting makes only its own power incomplete', async () => {
-    const survey = await surveyWithServices({
+    const survey = await surveyAppsWithServices({
       notificationListenerSetting: { missing: 'denied' },
     });
     expect(findPowerHolders(survey, 'notifications').isComplete).toBe(false);
@@ -128,14 +128,14 @@ describe('findPowerHolders', () => {
   });
 
   test('ignores a setting left by an uninstalled app', async () => {
-    const survey = await surveyWithServices({
+    const survey = await surveyAppsWithServices({
       accessibilitySetting: { value: `${TEST_PACKAGE}/.Service` },
     });
     expect(findPowerHolders(survey, 'screen').unlistedPackages).toEqual([]);
   });
 
   test('names a running service whose app is hidden from the list', async () => {
-    const survey = await surveyWithServices({
+    const survey = await surveyAppsWithServices({
       accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] },
     });
     expect(findPowerHolders(survey, 'screen').unlistedPackages).toEqual([
@@ -171,12 +171,14 @@ describe('checkWatchers', () => {
     'defaultSmsPackage',
     'defaultDialerPackage',
   ])('does not pass when %s is denied', async field => {
-    const survey = await surveyWithServices({ [field]: { missing: 'denied' } });
+    const survey = await surveyAppsWithServices({
+      [field]: { missing: 'denied' },
+    });
     expect(checkWatchers(survey).status).toBe('unknown');
   });
 
   test('does not pass when a running service is hidden from the list', async () => {
-    const survey = await surveyWithServices({
+    const survey = await surveyAppsWithServices({
       accessibilityServiceIds: { value: [`${TEST_PACKAGE}/.Service`] },
     });
     expect(checkWatchers(survey).status).toBe('unknown');

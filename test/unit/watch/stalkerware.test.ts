@@ -107,7 +107,7 @@ describe('checkStalkerware', () => {
     );
   });
 
-  test('a listed platform key does not accuse the system apps', async () => {
+  test('a listed platform key does not flag the system apps', async () => {
     const certificateSha1s = [createSigning('platform').signers[0].sha1];
     const index = createTestIndex(createEntry({ certificateSha1s }));
     expect(await readVerdict(createSimulatedPhone('stock'), index)).toBe(

@@ -49,15 +49,18 @@ export interface CheckGroup {
 
 /** Groups `checks` with the most severe first, and omits empty groups. */
 export function groupChecks(checks: readonly SecurityCheck[]): CheckGroup[] {
-  const filterByStatus = (status: CheckStatus) =>
+  const filterChecksByStatus = (status: CheckStatus) =>
     checks.filter(check => check.status === status);
   const groups: CheckGroup[] = [
     {
       name: 'findings',
-      checks: [...filterByStatus('fail'), ...filterByStatus('warn')],
+      checks: [
+        ...filterChecksByStatus('fail'),
+        ...filterChecksByStatus('warn'),
+      ],
     },
-    { name: 'unknown', checks: filterByStatus('unknown') },
-    { name: 'passed', checks: filterByStatus('pass') },
+    { name: 'unknown', checks: filterChecksByStatus('unknown') },
+    { name: 'passed', checks: filterChecksByStatus('pass') },
   ];
   return groups.filter(group => group.checks.length > 0);
 }

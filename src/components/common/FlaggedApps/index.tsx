@@ -8,7 +8,7 @@ import { FlaggedAppCard } from './FlaggedAppCard';
 
 const INITIAL_CARD_COUNT = 4;
 
-/** The apps worth a look, each with its reasons. Renders nothing without any. */
+/** The flagged apps, each with its reasons. Renders nothing without any. */
 export function FlaggedApps({
   apps,
 }: {

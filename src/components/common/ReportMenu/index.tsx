@@ -18,13 +18,13 @@ export function ReportMenu({
   onDeleted,
 }: ReportMenuProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
-  const { shareAsText, shareAsJson, deleteWithUndo } =
+  const { shareReportAsText, shareReportAsJson, deleteReportWithUndo } =
     useReportActions(summary);
   const renameReport = useReportsStore(state => state.renameReport);
   const [isRenaming, setIsRenaming] = useState(false);
 
   function deleteReport(): void {
-    deleteWithUndo();
+    deleteReportWithUndo();
     onDeleted?.();
   }
 
@@ -42,9 +42,13 @@ export function ReportMenu({
           {
             label: t('common:shareAsText'),
             icon: 'share-nodes',
-            onPress: shareAsText,
+            onPress: shareReportAsText,
           },
-          { label: t('shareAsJson'), icon: 'file-code', onPress: shareAsJson },
+          {
+            label: t('shareAsJson'),
+            icon: 'file-code',
+            onPress: shareReportAsJson,
+          },
           { label: t('common:delete'), icon: 'trash', onPress: deleteReport },
         ]}
       />

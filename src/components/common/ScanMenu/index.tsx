@@ -11,7 +11,7 @@ interface ScanMenuProps {
 
 export function ScanMenu({ scan, onDeleted }: ScanMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { shareScan, deleteWithUndo } = useScanActions();
+  const { shareScan, deleteScanWithUndo } = useScanActions();
   return (
     <ActionMenu
       icon="ellipsis-vertical"
@@ -26,7 +26,7 @@ export function ScanMenu({ scan, onDeleted }: ScanMenuProps): ReactElement {
           icon: 'trash',
           label: t('delete'),
           onPress() {
-            deleteWithUndo(scan);
+            deleteScanWithUndo(scan);
             onDeleted?.();
           },
         },

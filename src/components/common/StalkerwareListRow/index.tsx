@@ -5,7 +5,7 @@ import { useIndicators } from '../../../hooks/useIndicators';
 import { useStackNavigation } from '../../../routes/navigationHooks';
 import { ListRow } from '../ListRow';
 
-/** Opens the Known stalkerware screen, and says whether there is a list. */
+/** Opens the Known stalkerware screen, and shows whether there is a list. */
 export function StalkerwareListRow(): ReactElement {
   const { t } = useTranslation(['watch', 'common']);
   const { formatDate } = useFormatter();

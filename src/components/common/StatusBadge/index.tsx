@@ -4,9 +4,9 @@ import type { Tone } from '../../../theme';
 import { Badge } from '../Badge';
 import type { IconName } from '../Icon';
 
-type Status = Exclude<Tone, 'accent'>;
+type BadgeStatus = Exclude<Tone, 'accent'>;
 
-export const ICON_BY_STATUS: Record<Status, IconName> = {
+export const ICON_BY_STATUS: Record<BadgeStatus, IconName> = {
   pass: 'check',
   warn: 'triangle-exclamation',
   fail: 'circle-xmark',
@@ -14,7 +14,7 @@ export const ICON_BY_STATUS: Record<Status, IconName> = {
 };
 
 interface StatusBadgeProps {
-  status: Status;
+  status: BadgeStatus;
   /** Replaces the default word: Pass, Warn, Fail or Unknown. */
   label?: string;
 }

@@ -6,7 +6,7 @@ import type { SignerMatch } from '../../../domain/apk/install/signerMatch';
 import type { VerificationState } from '../../../hooks/useApkFile';
 import type { Tone } from '../../../theme';
 
-export interface Finding {
+export interface ImpactFinding {
   id:
     | InstallBlocker
     | Exclude<SignerMatch, 'unknown'>
@@ -24,7 +24,7 @@ export interface Finding {
 function getSignerFinding(
   match: SignerMatch,
   verification: VerificationState,
-): Finding {
+): ImpactFinding {
   if (match === 'different') return { id: match, status: 'fail' };
   if (match === 'earlierKey') return { id: match, status: 'warn' };
   if (match === 'unknown') return { id: 'signerUnknown', status: 'unknown' };
@@ -38,9 +38,9 @@ function getSignerFinding(
 export function listFindings(
   impact: InstallImpact,
   verification: VerificationState,
-): Finding[] {
+): ImpactFinding[] {
   const { signerMatch, versionChange, permissionChanges } = impact;
-  const findings: Finding[] = [];
+  const findings: ImpactFinding[] = [];
   if (verification === 'failed')
     findings.push({ id: 'failedVerification', status: 'fail' });
   if (signerMatch !== null)
@@ -55,7 +55,7 @@ export function listFindings(
   return findings;
 }
 
-export function getHeroTone(findings: Finding[]): Tone {
+export function getHeroTone(findings: ImpactFinding[]): Tone {
   const statuses = findings.map(({ status }) => status);
   if (statuses.includes('fail')) return 'fail';
   if (statuses.includes('warn')) return 'warn';

@@ -17,7 +17,7 @@ export default function ApkDetailScreen(): ReactElement {
   const { t } = useTranslation(['apk', 'common']);
   const navigation = useStackNavigation();
   const { uri, name } = useRouteParams<'ApkDetail'>();
-  const { result, isUnpacking, retry } = useApkFile(uri);
+  const { result, isUnpacking, retryRead } = useApkFile(uri);
   return (
     <ScreenLayout title={t('detail.title')}>
       {result === null && isUnpacking && (
@@ -33,7 +33,7 @@ export default function ApkDetailScreen(): ReactElement {
         <ApkContent uri={uri} fileName={name} file={result.content} />
       )}
       {result !== null && result.status !== 'read' && (
-        <FailureCard failure={result} fileName={name} onRetry={retry} />
+        <FailureCard failure={result} fileName={name} onRetry={retryRead} />
       )}
     </ScreenLayout>
   );

@@ -39,10 +39,10 @@ export interface ClaimComparison {
 }
 
 function getAgreement(
-  { isVouchedFor, attested, system }: AttestationJudgement,
+  { isChainTrusted, attested, system }: AttestationJudgement,
   name: ClaimName,
 ): Agreement {
-  if (!isVouchedFor) return 'unproven';
+  if (!isChainTrusted) return 'unproven';
   if (attested[name] === null || system[name] === null) return 'notCompared';
   return attested[name] === system[name] ? 'same' : 'different';
 }

@@ -12,7 +12,7 @@ import { MessageCard } from '../../common/MessageCard';
 import { ScreenLayout } from '../../common/ScreenLayout';
 import { CategoryHeroCard } from './components/CategoryHeroCard';
 import { CategoryNoticeCard } from './components/CategoryNoticeCard';
-import { SectionCard } from './components/SectionCard';
+import { CategorySectionView } from './components/CategorySectionView';
 
 const SKELETON_HEIGHTS = [120, 250, 200];
 
@@ -62,7 +62,7 @@ export default function CategoryDetailScreen(): ReactElement {
             <CategoryNoticeCard key={notice.message} notice={notice} />
           ))}
           {query.data.sections.map((section, sectionIndex) => (
-            <SectionCard key={sectionIndex} section={section} />
+            <CategorySectionView key={sectionIndex} section={section} />
           ))}
         </>
       )}

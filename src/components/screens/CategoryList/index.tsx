@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { radiosCategories } from '../../../categories/radios';
 import type { ListEntry } from './categoryListModel';
 import { EntrySection } from './components/EntrySection';
-import { SearchableList } from './components/SearchableList';
+import { CategorySearchLayout } from './components/CategorySearchLayout';
 import { useCategoryEntries } from './useCategoryEntries';
 import { useToolEntries } from './useToolEntries';
 
@@ -16,7 +16,7 @@ export default function CategoryListScreen(): ReactElement {
   const categoryEntries = useCategoryEntries();
   const toolEntries = useToolEntries();
   return (
-    <SearchableList entries={[...categoryEntries, ...toolEntries]}>
+    <CategorySearchLayout entries={[...categoryEntries, ...toolEntries]}>
       <EntrySection
         label={t('groups.phone')}
         entries={categoryEntries.filter(entry => !isRadioEntry(entry))}
@@ -26,6 +26,6 @@ export default function CategoryListScreen(): ReactElement {
         entries={categoryEntries.filter(isRadioEntry)}
       />
       <EntrySection label={t('groups.tools')} entries={toolEntries} />
-    </SearchableList>
+    </CategorySearchLayout>
   );
 }

@@ -14,7 +14,7 @@ import { TagScanNotice } from '../../common/TagScanNotice';
 import { DetectionSection } from './components/DetectionSection';
 import { LimitsSection } from './components/LimitsSection';
 import { ScanHeroCard } from './components/ScanHeroCard';
-import { filterByGroup } from './tagsNearbyModel';
+import { filterDetectionsByGroup } from './tagsNearbyModel';
 
 const SCAN_DURATION_MS = 15_000;
 const SKELETON_HEIGHTS = [140, 220];
@@ -48,7 +48,7 @@ export default function TagsNearbyScreen(): ReactElement {
         <DetectionSection
           key={group}
           group={group}
-          detections={filterByGroup(scan.detections, group)}
+          detections={filterDetectionsByGroup(scan.detections, group)}
         />
       ))}
       <LimitsSection />

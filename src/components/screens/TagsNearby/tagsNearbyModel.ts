@@ -22,7 +22,7 @@ export interface ScanSummary {
   tone: Tone;
 }
 
-export function filterByGroup(
+export function filterDetectionsByGroup(
   detections: readonly Detection[],
   group: TrackerGroup,
 ): Detection[] {
@@ -42,8 +42,8 @@ function summarizeEmptyScan({
 
 /** Returns the most serious finding. `none` requires a complete, working scan. */
 export function summarizeScan(scan: TagScan): ScanSummary {
-  const tags = filterByGroup(scan.detections, 'tag');
-  const accessories = filterByGroup(scan.detections, 'accessory');
+  const tags = filterDetectionsByGroup(scan.detections, 'tag');
+  const accessories = filterDetectionsByGroup(scan.detections, 'accessory');
   const findings: ScanSummary[] = [
     {
       headline: 'separatedTags',

@@ -1,5 +1,5 @@
 import { assertRange, createDataView } from '../byteSource';
-import { rethrowUnlessMalformed } from '../InvalidApkError';
+import { rethrowNonParseError } from '../InvalidApkError';
 import { enforceLimit, LIMITS } from '../limits';
 import {
   type Chunk,
@@ -112,7 +112,7 @@ export class BinaryXml {
         pool.dataOffset + relativeOffset,
       );
     } catch (error) {
-      rethrowUnlessMalformed(error);
+      rethrowNonParseError(error);
       return null;
     }
   }

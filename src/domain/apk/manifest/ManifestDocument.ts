@@ -1,5 +1,5 @@
 import { MANIFEST_ENTRY_NAME } from '../entryNames';
-import { InvalidApkError, refuseIfMalformed } from '../InvalidApkError';
+import { InvalidApkError, rejectMalformedApk } from '../InvalidApkError';
 import { enforceLimit, LIMITS } from '../limits';
 import {
   createResourceResolver,
@@ -67,7 +67,7 @@ export class ManifestDocument {
     const entry = await archive.findEntry(MANIFEST_ENTRY_NAME);
     if (entry === null) throw new InvalidApkError('noManifest');
     enforceLimit(LIMITS.manifestSize, getEntryReadSize(entry));
-    const xml = await refuseIfMalformed(
+    const xml = await rejectMalformedApk(
       archive.readEntry(entry).then(bytes => new BinaryXml(bytes)),
       'damagedManifest',
     );

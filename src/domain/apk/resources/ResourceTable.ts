@@ -41,7 +41,7 @@ export class ResourceTable {
   async resolveResource(resourceId: number): Promise<ResolvedValue> {
     let currentId = resourceId;
     for (let depth = 0; depth < MAX_REFERENCE_DEPTH; depth += 1) {
-      const value = await this.readBestValue(currentId);
+      const value = await this.readPreferredValue(currentId);
       if (value === null) return null;
       if (isStringValue(value)) return this.readString(value.data);
       if (!isReference(value)) return getIntegerOrNull(value);
@@ -50,7 +50,9 @@ export class ResourceTable {
     return null;
   }
 
-  private async readBestValue(resourceId: number): Promise<TypedValue | null> {
+  private async readPreferredValue(
+    resourceId: number,
+  ): Promise<TypedValue | null> {
     const chunks = this.getTypeChunks(resourceId >>> 16);
     let bestValue: TypedValue | null = null;
     let bestRank = Infinity;
@@ -83,7 +85,7 @@ export class ResourceTable {
     const stringOffset = pool.dataOffset + slot.getUint32(0, true);
     return decodePoolString(
       pool,
-      await this.readAtMost(stringOffset, MAX_ENCODED_STRING_SIZE),
+      await this.readClampedView(stringOffset, MAX_ENCODED_STRING_SIZE),
       0,
     );
   }
@@ -99,7 +101,10 @@ export class ResourceTable {
   }
 
   private async scanNextChunk(): Promise<void> {
-    const header = await this.readAtMost(this.scanOffset, HEADER_READ_SIZE);
+    const header = await this.readClampedView(
+      this.scanOffset,
+      HEADER_READ_SIZE,
+    );
     const chunk = parseChunk(header, 0, this.scanOffset, this.source.size);
     const isContainer =
       chunk.offset === 0 || chunk.type === ChunkType.TablePackage;
@@ -122,7 +127,10 @@ export class ResourceTable {
     }
   }
 
-  private readAtMost(offset: number, maxLength: number): Promise<DataView> {
+  private readClampedView(
+    offset: number,
+    maxLength: number,
+  ): Promise<DataView> {
     return readView(
       this.source,
       offset,

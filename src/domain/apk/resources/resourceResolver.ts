@@ -1,6 +1,6 @@
 import type { ByteSource } from '../byteSource';
 import { RESOURCE_TABLE_ENTRY_NAME } from '../entryNames';
-import { rethrowUnlessMalformed } from '../InvalidApkError';
+import { rethrowNonParseError } from '../InvalidApkError';
 import { enforceLimit, LIMITS } from '../limits';
 import { getEntryReadSize, type ZipArchive } from '../zip/ZipArchive';
 import { ResourceTable } from './ResourceTable';
@@ -45,7 +45,7 @@ export function createResourceResolver(archive: ZipArchive): ResourceResolver {
       const table = await pendingTable;
       return table === null ? null : await table.resolveResource(resourceId);
     } catch (error) {
-      rethrowUnlessMalformed(error);
+      rethrowNonParseError(error);
       return null;
     }
   }

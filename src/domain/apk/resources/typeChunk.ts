@@ -12,7 +12,7 @@ const QUALIFIERS_OFFSET = 24;
 const LANGUAGE_OFFSET = 28;
 const ENGLISH_LANGUAGE_CODE = 0x656e;
 
-/** The order in which configurations are tried: the lowest rank wins. */
+/** The order in which configurations are tried: the lowest rank first. */
 export const ConfigRank = {
   Default: 0,
   NoLanguage: 1,

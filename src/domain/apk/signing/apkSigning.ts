@@ -1,4 +1,4 @@
-import { rethrowUnlessMalformed } from '../InvalidApkError';
+import { rethrowNonParseError } from '../InvalidApkError';
 import type { ZipEntry } from '../zip/directoryRecords';
 import type { ZipArchive } from '../zip/ZipArchive';
 import { parseBlockSigners, type SchemeSigners } from './blockSigners';
@@ -62,7 +62,7 @@ export async function readSigning(
     return { schemes, signers: [...signersByDigest.values()], lineageSha256 };
   } catch (error) {
     // Android does not fall back from a malformed scheme to an older one.
-    rethrowUnlessMalformed(error);
+    rethrowNonParseError(error);
     return { schemes, signers: [], lineageSha256: [] };
   }
 }

@@ -11,7 +11,7 @@ export function getVerification(
   // Android also returns nothing for a lone split or a minimum SDK above its own.
   if (!parse.isParsedWithoutCertificates) return 'notChecked';
   if (!parse.isParsedWithCertificates) return 'failed';
-  // Android vouches only for the signers that it reports.
+  // Android has verified only the signers that it reports.
   const areSignersConfirmed =
     signers.length > 0 &&
     areSameFingerprints(listFingerprints(signers), parse.signerSha256 ?? []);

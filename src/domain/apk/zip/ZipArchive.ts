@@ -5,7 +5,7 @@ import {
   readView,
   sliceSource,
 } from '../byteSource';
-import { InvalidApkError, refuseIfMalformed } from '../InvalidApkError';
+import { InvalidApkError, rejectMalformedApk } from '../InvalidApkError';
 import {
   type EntryNameFilter,
   parseDirectoryPage,
@@ -45,7 +45,7 @@ export class ZipArchive {
     isNameSelected: EntryNameFilter,
   ): Promise<ZipArchive> {
     const source = createBufferedSource(file, FILE_BUFFER_SIZE);
-    const directory = await refuseIfMalformed(
+    const directory = await rejectMalformedApk(
       readDirectoryLocation(source),
       'damagedZip',
     );
@@ -54,14 +54,14 @@ export class ZipArchive {
 
   async findEntry(name: string): Promise<ZipEntry | null> {
     while (!this.entriesByName.has(name) && this.hasUnscannedRecords()) {
-      await refuseIfMalformed(this.scanNextPage(), 'damagedZip');
+      await rejectMalformedApk(this.scanNextPage(), 'damagedZip');
     }
     return this.entriesByName.get(name) ?? null;
   }
 
   async listEntries(): Promise<ZipEntry[]> {
     while (this.hasUnscannedRecords()) {
-      await refuseIfMalformed(this.scanNextPage(), 'damagedZip');
+      await rejectMalformedApk(this.scanNextPage(), 'damagedZip');
     }
     return [...this.entriesByName.values()];
   }

@@ -41,7 +41,7 @@ async function findEndOffset(
     index = tailBytes.lastIndexOf(END_SIGNATURE & 0xff, index);
     if (index === -1) break;
     if (tail.getUint32(index, true) !== END_SIGNATURE) continue;
-    // A comment can contain the signature, so a record that ends the file wins.
+    // A comment can contain the signature, so a record that ends the file is preferred.
     const recordEnd = index + END_SIZE + tail.getUint16(index + 20, true);
     if (recordEnd === tailSize) return tailOffset + index;
     if (recordEnd < tailSize) fallbackOffset ??= tailOffset + index;

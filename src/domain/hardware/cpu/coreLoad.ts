@@ -55,7 +55,7 @@ export function calculateIdleTimeLoad(interval: CoreInterval): number | null {
   const idleDeltaUs = calculateIdleDeltaUs(interval);
   if (idleDeltaUs === null) return null;
   // The counter advances only on wake-up, so it is constant both for a core
-  // that never slept and for one that never woke.
+  // that was never idle and for one that was always idle.
   if (idleDeltaUs === 0) return calculateClockLoad(interval);
   return clampFraction(1 - idleDeltaUs / interval.durationUs);
 }

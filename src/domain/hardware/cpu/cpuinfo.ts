@@ -21,7 +21,7 @@ export interface Cpuinfo {
   modelName: string | null;
 }
 
-interface Field {
+interface CpuinfoField {
   key: string;
   value: string;
 }
@@ -30,7 +30,7 @@ const DECIMAL_NUMBER = /^\d+$/;
 const HEX_NUMBERS = /\b0x[\da-f]{1,8}\b/gi;
 const WHITESPACE = /\s+/g;
 
-function parseFields(text: string): Field[] {
+function parseFields(text: string): CpuinfoField[] {
   return text.split(/[\r\n]+/).flatMap(line => {
     const colonIndex = line.indexOf(':');
     if (colonIndex === -1) return [];
@@ -47,7 +47,7 @@ function parseHexNumbers(value: string): number[] {
 }
 
 function parseProcessors(
-  fields: readonly Field[],
+  fields: readonly CpuinfoField[],
 ): Pick<Cpuinfo, 'processors' | 'parts'> {
   const entries: { index: number; parts: CorePart[] }[] = [];
   const parts: CorePart[] = [];
@@ -76,7 +76,7 @@ function parseProcessors(
   return { processors, parts };
 }
 
-function parseCommonFeatures(fields: readonly Field[]): string[] {
+function parseCommonFeatures(fields: readonly CpuinfoField[]): string[] {
   const featureLines = fields
     .filter(({ key }) => key === 'Features' || key === 'flags')
     .map(({ value }) => value);

@@ -91,7 +91,7 @@ function readRecord(record: Answer, sender: string): Attribute[] {
   }
 }
 
-/** Reads what the sender says of itself. It cannot describe another host. */
+/** Reads the sender's own attributes. It cannot describe another host. */
 export function readMdnsReply({ address, payload }: Datagram): HostAttribute[] {
   // A TTL of 0 withdraws a record.
   const records = readDnsRecords(payload).filter(record => record.ttl !== 0);

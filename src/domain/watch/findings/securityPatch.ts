@@ -3,9 +3,9 @@ import { createEvidence } from '../../audit/checkBuilders';
 import { type Fact, isKnown } from '../../facts';
 import type { Finding, FindingVerdict } from './finding';
 
-// Makers update supported phones as seldom as twice a year.
+// Manufacturers update supported phones as seldom as twice a year.
 const OLD_PATCH_AGE_MONTHS = 7;
-// Some makers ship a patch level before its date.
+// Some manufacturers release a patch level before its date.
 const MAX_PATCH_LEAD_DAYS = 45;
 
 function decideVerdict(patch: Fact<string>, auditTime: string): FindingVerdict {

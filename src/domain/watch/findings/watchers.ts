@@ -7,7 +7,11 @@ import { MONITORING_GRANTS } from '../assessApp';
 import { isRealSystemApp } from '../isRealSystemApp';
 import type { Finding, FindingVerdict } from './finding';
 
-function hasUnreadSigns({ app, grants, unreadGrants }: SurveyedApp): boolean {
+function hasUnreadRiskSignals({
+  app,
+  grants,
+  unreadGrants,
+}: SurveyedApp): boolean {
   if (isRealSystemApp(app)) return false;
   return (
     unreadGrants.some(grant => MONITORING_GRANTS.includes(grant)) ||
@@ -31,7 +35,7 @@ function decideVerdict(survey: AppSurvey): FindingVerdict {
   }
   if (!appList.isFull)
     return { status: 'unknown', detail: 'incompleteAppList' };
-  return surveyedApps.some(hasUnreadSigns)
+  return surveyedApps.some(hasUnreadRiskSignals)
     ? { status: 'unknown', detail: 'unreadAccess' }
     : { status: 'pass', detail: 'noFlaggedApps' };
 }

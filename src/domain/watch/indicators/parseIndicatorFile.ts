@@ -18,7 +18,7 @@ import { parseIndicatorEntry } from './parseIndicatorEntry';
 const PREAMBLE_LINE = /^(#|%|---|$)/;
 
 /** Recognizes the usual wrong files without the cost of parsing them. */
-function findWrongFileCause(text: string): IndicatorFileError['cause'] | null {
+function detectFormatError(text: string): IndicatorFileError['cause'] | null {
   if (text.includes('\0')) return 'notText';
   const firstLine = text
     .split('\n')
@@ -80,7 +80,7 @@ export function parseIndicatorFile(bytes: Uint8Array): IndicatorParseResult {
   }
   // YAML defines a lone CR as a line break, but the parser does not accept it.
   const text = decodeTextFile(bytes).replace(/\r\n?/g, '\n');
-  const cause = findWrongFileCause(text);
+  const cause = detectFormatError(text);
   if (cause !== null) return { error: { cause } };
 
   try {

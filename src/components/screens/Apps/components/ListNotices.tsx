@@ -31,7 +31,7 @@ function GapNotice({ gaps }: Pick<ListNoticesProps, 'gaps'>): ReactElement {
   );
 }
 
-/** Says what the rows below leave out. */
+/** Lists what the rows below omit. */
 export function ListNotices({
   gaps,
   unreadCount,

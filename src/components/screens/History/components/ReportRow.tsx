@@ -16,10 +16,10 @@ export function ReportRow({
   summary: ReportSummary;
 }): ReactElement {
   const navigation = useStackNavigation();
-  const { deleteWithUndo } = useReportActions(summary);
+  const { deleteReportWithUndo } = useReportActions(summary);
   return (
     <View style={styles.row}>
-      <SwipeToDelete itemId={summary.id} onDelete={deleteWithUndo}>
+      <SwipeToDelete itemId={summary.id} onDelete={deleteReportWithUndo}>
         <Card style={styles.card} testID="report-row">
           <Touchable
             style={styles.overview}

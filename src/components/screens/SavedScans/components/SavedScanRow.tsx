@@ -19,10 +19,10 @@ export function SavedScanRow({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation('network');
   const { formatDateTime } = useFormatter();
   const navigation = useStackNavigation();
-  const { deleteWithUndo } = useScanActions();
+  const { deleteScanWithUndo } = useScanActions();
   const openScan = () => navigation.navigate('SavedScan', { scanId: scan.id });
   return (
-    <SwipeToDelete itemId={scan.id} onDelete={() => deleteWithUndo(scan)}>
+    <SwipeToDelete itemId={scan.id} onDelete={() => deleteScanWithUndo(scan)}>
       <Card style={styles.card} testID="saved-scan-row">
         <Touchable style={styles.summary} onPress={openScan}>
           <Typography variant="bodyStrong">

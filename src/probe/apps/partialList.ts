@@ -36,7 +36,7 @@ export function readPackageVisibility(
 }
 
 /** Reads the list without the labels, details and sizes, which are slow. */
-export async function readBareList(reader: FactReader): Promise<AppList> {
+export async function readPartialList(reader: FactReader): Promise<AppList> {
   const [packages, adminPackages, roles, visibility] = await Promise.all([
     reader.readFact({ method: 'listPackages', schema: packageListSchema }),
     readAdminPackages(reader),

@@ -11,17 +11,17 @@ import type { ListEntry } from '../categoryListModel';
 import { SearchResults } from './SearchResults';
 import { ShareAllButton } from './ShareAllButton';
 
-interface SearchableListProps {
+interface CategorySearchLayoutProps {
   entries: readonly ListEntry[];
   /** Shown while the search field is empty. */
   children: ReactNode;
 }
 
 /** Owns the query, so that typing keeps `entries` and their search index stable. */
-export function SearchableList({
+export function CategorySearchLayout({
   entries,
   children,
-}: SearchableListProps): ReactElement {
+}: CategorySearchLayoutProps): ReactElement {
   const { t } = useTranslation(['device', 'common']);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());

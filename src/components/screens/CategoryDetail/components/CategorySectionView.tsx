@@ -4,7 +4,7 @@ import { sanitizeRowText } from '../../../../categories/formatValue';
 import { CategoryRowsCard } from '../../../common/CategoryRowsCard';
 import { Section } from '../../../common/Section';
 
-export const SectionCard = memo(function SectionCard({
+export const CategorySectionView = memo(function CategorySectionView({
   section,
 }: {
   section: CategorySection;
