@@ -10,7 +10,12 @@ export function loadCpuinfo(phone: SimulatedPhone, text: string): void {
   if (parseCpuinfo(text) === null) {
     throw new Error('The file has no "processor" or "CPU part" line');
   }
-  const { properties } = phone.system.getState();
+  const { capture, getpropDump, properties } = phone.system.getState();
+  if (capture !== null || getpropDump !== null) {
+    throw new Error(
+      'Unload the getprop dump or capture first: it has priority',
+    );
+  }
   const otherProperties = Object.entries(properties).filter(
     ([key]) => !CPU_PROPERTY_KEY.test(key),
   );

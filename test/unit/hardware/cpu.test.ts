@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { loadCpuinfo } from '../../../dev/phones/hardware/loadCpuinfo';
+import { createSimulatedPhone } from '../../../dev/phones/simulatedPhone';
 import { createFact } from '../../../dev/phones/responses';
 import {
   findCoreCount,
@@ -127,4 +128,12 @@ describe('SoC', () => {
       familyName: null,
     });
   });
+});
+
+test('loading a cpuinfo file is refused while a getprop dump is loaded', () => {
+  const phone = createSimulatedPhone('stock');
+  phone.system.setState({ getpropDump: '[ro.hardware]: [qcom]' });
+  expect(() => loadCpuinfo(phone, 'processor : 0')).toThrow(
+    'Unload the getprop dump',
+  );
 });
