@@ -80,6 +80,16 @@ test('the silent phone shows nine unknown checks and no reassurance', async ({
   await expect(preview.getText(/^Pass/)).toHaveCount(0);
 });
 
+test('unread checks come before the findings beyond the score', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'silent' });
+  await runAudit(preview);
+  await expect(
+    preview.getText(/^(Could not be read|Beyond the score)$/),
+  ).toHaveText(['Could not be read', 'Beyond the score']);
+});
+
 test('the last audit is shown again after a restart', async ({ preview }) => {
   await preview.open({ phone: 'rooted' });
   await runAudit(preview);

@@ -10,7 +10,7 @@ import { CheckRow } from './CheckRow';
 
 interface CheckListProps {
   checks: readonly SecurityCheck[];
-  /** Shown between the checks to review and the other checks. */
+  /** Shown just above the checks that passed. */
   children: ReactNode;
 }
 
@@ -38,9 +38,9 @@ export function CheckList({ checks, children }: CheckListProps): ReactElement {
 
   return (
     <>
-      {groups.filter(({ name }) => name === 'findings').map(renderGroup)}
+      {groups.filter(({ name }) => name !== 'passed').map(renderGroup)}
       {children}
-      {groups.filter(({ name }) => name !== 'findings').map(renderGroup)}
+      {groups.filter(({ name }) => name === 'passed').map(renderGroup)}
       <Typography variant="caption" color="secondaryText">
         {t('limitsNote')}
       </Typography>
