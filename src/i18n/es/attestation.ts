@@ -16,7 +16,7 @@ export const attestation: Translation<typeof english> = {
   askAgain: 'Volver a preguntar',
   verdicts: {
     verified: {
-      headline: 'El hardware avala un arranque bloqueado',
+      headline: 'El hardware confirma el bootloader bloqueado',
       explanation:
         'El bootloader está bloqueado y el teléfono arrancó con software firmado por su fabricante. Esto no dice nada de las apps instaladas.',
     },

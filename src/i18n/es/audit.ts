@@ -139,7 +139,7 @@ export const audit: Translation<typeof english> = {
       title: 'Acceso root',
       question: '¿Hay indicios de root?',
       explanation:
-        'El root permite a una app saltarse las protecciones de Android. Esta prueba es heurística: busca un programa su, un sistema con escritura, claves de prueba y gestores de root. El root puede ocultarse, y un indicio no lo demuestra.',
+        'El root permite a una app saltarse las protecciones de Android. Esta prueba es heurística: busca un programa «su», un sistema con escritura, claves de prueba y gestores de root. El root puede ocultarse, y un indicio no lo demuestra.',
       findingAdvice:
         'Si no hiciste tú el root, cambia tus contraseñas desde otro dispositivo y pide que reinstalen el software del fabricante.',
       unknownAdvice:
@@ -229,7 +229,7 @@ export const audit: Translation<typeof english> = {
     developerOptionsOnly:
       'Desactivada, con las opciones de desarrollador activas',
     debuggingOff: 'La depuración USB está desactivada',
-    suBinary: 'Root probable: hay un programa su',
+    suBinary: 'Root probable: hay un programa «su»',
     writableSystem: 'Root probable: se puede escribir en el sistema',
     rootManager: 'Root posible: hay un gestor de root instalado',
     testKeys: 'Root posible: el sistema está firmado con claves de prueba',

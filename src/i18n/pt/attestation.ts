@@ -16,7 +16,7 @@ export const attestation: Translation<typeof english> = {
   askAgain: 'Perguntar de novo',
   verdicts: {
     verified: {
-      headline: 'O hardware atesta um início bloqueado',
+      headline: 'O hardware confirma o bootloader bloqueado',
       explanation:
         'O bootloader está bloqueado e o celular iniciou com software assinado pelo fabricante. Isso não diz nada sobre os apps instalados.',
     },

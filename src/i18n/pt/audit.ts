@@ -140,7 +140,7 @@ export const audit: Translation<typeof english> = {
       title: 'Acesso root',
       question: 'Há sinais de root?',
       explanation:
-        'O root permite que um app ignore as proteções do Android. Esta verificação é heurística: procura um programa su, um sistema gravável, chaves de teste e gerenciadores de root. O root pode ser ocultado, e um sinal não é prova.',
+        'O root permite que um app ignore as proteções do Android. Esta verificação é heurística: procura um programa “su”, um sistema gravável, chaves de teste e gerenciadores de root. O root pode ser ocultado, e um sinal não é prova.',
       findingAdvice:
         'Se não foi você quem fez o root, troque suas senhas em outro aparelho e peça para reinstalar o software do fabricante.',
       unknownAdvice:
@@ -219,16 +219,16 @@ export const audit: Translation<typeof english> = {
     encrypted: 'Os dados salvos têm criptografia',
     selinuxPermissive: 'Permissivo: as regras não são aplicadas',
     selinuxEnforcing: 'Restrito: as regras são aplicadas',
-    selinuxReadRefused: 'Restrito: recusou o Sonda, como deve',
+    selinuxReadRefused: 'Restrito: negou acesso ao Sonda, como esperado',
     usbDebuggingOn: 'A depuração USB está ativada',
     wirelessDebuggingOn: 'A depuração por Wi-Fi está ativada',
-    usbAndWirelessDebuggingOn: 'A depuração USB e por Wi-Fi está ativada',
+    usbAndWirelessDebuggingOn: 'As depurações USB e por Wi-Fi estão ativadas',
     debuggingServiceRunning:
       'O serviço de depuração está em execução, então ela pode estar ativada',
     debuggingMasked: 'O Android pode estar ocultando esta opção',
     developerOptionsOnly: 'Desativada, com as opções do desenvolvedor ativas',
     debuggingOff: 'A depuração USB está desativada',
-    suBinary: 'Root provável: há um programa su',
+    suBinary: 'Root provável: há um programa “su”',
     writableSystem: 'Root provável: é possível gravar no sistema',
     rootManager: 'Root possível: há um gerenciador de root instalado',
     testKeys: 'Root possível: o sistema é assinado com chaves de teste',
