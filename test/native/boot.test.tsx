@@ -127,7 +127,7 @@ test.each(DEFERRED_CODE)(
 );
 
 test.each([
-  ['Dashboard', 'Pixel 8'],
+  ['Dashboard', 'Google Pixel 8'],
   ['Device', /Tensor G3/],
   ['Apps', /^All \d{3}$/],
   ['Security', 'Run audit'],

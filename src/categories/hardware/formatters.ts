@@ -1,3 +1,4 @@
+import type { Os } from '../../domain/hardware/os';
 import type { ByteUsage } from '../../domain/hardware/byteUsage';
 import type { CategoryHero, Localization } from '../CategoryDefinition';
 import { type CategoryRow, createRow } from '../rows';
@@ -19,6 +20,14 @@ export function joinProductName(
   if (name.toLowerCase().includes(manufacturer.toLowerCase())) return name;
   // Several manufacturers report their name in lower case.
   return `${manufacturer.charAt(0).toUpperCase()}${manufacturer.slice(1)} ${name}`;
+}
+
+export function formatDeviceName({
+  manufacturer,
+  marketingName,
+  model,
+}: Pick<Os, 'manufacturer' | 'marketingName' | 'model'>): string | null {
+  return joinProductName(manufacturer, marketingName ?? model);
 }
 
 export function createSwitchValue(

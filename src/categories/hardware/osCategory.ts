@@ -1,6 +1,6 @@
 import { calculatePatchAgeDays } from '../../domain/hardware/os';
 import type { CategoryDefinition } from '../CategoryDefinition';
-import { joinKnownParts, joinProductName } from './formatters';
+import { formatDeviceName, joinKnownParts } from './formatters';
 import { createOsSections, type OsData } from './osSections';
 
 export const osCategory: CategoryDefinition<OsData> = {
@@ -29,10 +29,7 @@ export const osCategory: CategoryDefinition<OsData> = {
 
   describeData(data, localization) {
     const { os } = data;
-    const deviceName = joinProductName(
-      os.manufacturer,
-      os.marketingName ?? os.model,
-    );
+    const deviceName = formatDeviceName(os);
     const releaseName = os.release && `Android ${os.release}`;
     const badges = [releaseName, os.sdk === null ? null : `API ${os.sdk}`];
     return {

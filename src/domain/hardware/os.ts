@@ -14,6 +14,7 @@ import { createOsProperties, type OsProperties } from './osProperties';
 export interface OsSummary {
   manufacturer: string | null;
   model: string | null;
+  marketingName: string | null;
   release: string | null;
   uptimeMs: number | null;
 }
@@ -95,11 +96,13 @@ export function createUptime(uptime: RawUptime): Uptime {
 
 export function createOsSummary(
   basics: DeviceBasics,
+  properties: SystemProperties | null,
   { uptimeMs }: Uptime,
 ): OsSummary {
   return {
     manufacturer: getVendorText(basics.manufacturer),
     model: getVendorText(basics.model),
+    marketingName: properties && createOsProperties(properties).marketingName,
     release: getVendorText(basics.release),
     uptimeMs,
   };

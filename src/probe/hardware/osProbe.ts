@@ -63,11 +63,12 @@ export function createOsProbe(reader: FactReader): OsProbe {
     },
 
     async getOsSummary() {
-      const [basics, uptime] = await Promise.all([
+      const [basics, properties, uptime] = await Promise.all([
         readDeviceBasics(reader),
+        readSystemProperties(reader).then(getValueOrNull),
         getUptime(),
       ]);
-      return createOsSummary(basics, uptime);
+      return createOsSummary(basics, properties, uptime);
     },
   };
 }

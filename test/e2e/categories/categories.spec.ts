@@ -45,6 +45,14 @@ test('a search for "kernel" shows the row and opens its category', async ({
   await expect(preview.screenTitle).toHaveText(['OS']);
 });
 
+test('a search for the name of a check finds the Security row', async ({
+  preview,
+}) => {
+  await searchCategories(preview, 'root');
+  await expect(preview.app.getByTestId('category-battery')).toBeHidden();
+  await expect(preview.app.getByTestId('category-security')).toBeVisible();
+});
+
 test('a search for "dns" finds the Wi-Fi rows', async ({ preview }) => {
   await searchCategories(preview, 'dns');
   await expect(preview.getButton(/^DNS servers/)).toBeVisible();

@@ -14,6 +14,8 @@ export interface ListEntry {
   title: string;
   /** `undefined` while it is being read. */
   summary: string | undefined;
+  /** Search terms that find the entry, besides its title. */
+  keywords?: string;
   sections?: readonly CategorySection[];
   onPress(): void;
 }
@@ -40,7 +42,7 @@ export function createSearchIndex(
 ): IndexedEntry[] {
   return entries.map(entry => ({
     entry,
-    searchText: createSearchText(entry.title, entry.id),
+    searchText: createSearchText(entry.title, entry.id, entry.keywords),
     rows: (entry.sections ?? []).flatMap(section =>
       section.rows.map(row => ({
         // A short label such as "3" is meaningless outside its section.

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { CHECK_IDS } from '../../../domain/audit/securityCheck';
+import { FINDING_IDS } from '../../../domain/watch/findings/finding';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useProbeQuery } from '../../../hooks/useProbeQuery';
 import { formatCoverage, formatHeadline } from '../../../i18n/auditText';
@@ -36,12 +38,21 @@ function useSecuritySummary(): string {
     : `${formatHeadline(t, summary)} · ${formatCoverage(t, summary)}`;
 }
 
+function useSecurityKeywords(): string {
+  const { t } = useTranslation(['audit', 'watch']);
+  return [
+    ...CHECK_IDS.map(id => `${id} ${t(`checks.${id}.title`)}`),
+    ...FINDING_IDS.map(id => `${id} ${t(`watch:findings.${id}.title`)}`),
+  ].join(' ');
+}
+
 export function useToolEntries(): ListEntry[] {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   const scanSummary = useScanSummary();
   const appsSummary = useAppsSummary();
   const securitySummary = useSecuritySummary();
+  const securityKeywords = useSecurityKeywords();
   return [
     {
       id: 'networkScan',
@@ -62,6 +73,7 @@ export function useToolEntries(): ListEntry[] {
       icon: 'shield-halved',
       title: t('tabs.Security'),
       summary: securitySummary,
+      keywords: securityKeywords,
       onPress: () => navigation.navigate('Tabs', { screen: 'Security' }),
     },
     {

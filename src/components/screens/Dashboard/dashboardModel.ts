@@ -1,4 +1,5 @@
 import type { Localization } from '../../../categories/CategoryDefinition';
+import { formatDeviceName } from '../../../categories/hardware/formatters';
 import { CPU_HISTORY_SPAN_MS } from '../../../domain/dashboard/cpuHistory';
 import type { OsSummary } from '../../../domain/hardware/os';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
@@ -30,7 +31,7 @@ export function describeHeader(
   }
   return {
     title: sanitizeText(
-      os.model ?? t('tabs.Dashboard'),
+      formatDeviceName(os) ?? t('tabs.Dashboard'),
       MAX_HEADER_TEXT_LENGTH,
     ),
     caption: details.length === 0 ? undefined : details.join(' · '),
