@@ -1,10 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { PLATFORM_PACKAGE } from '../domain/apps/signers';
 import type { MissingReason } from '../domain/facts';
-import {
-  PLATFORM_PACKAGE,
-  surveyApps,
-  type SurveyedApp,
-} from '../domain/watch/appSurvey';
+import { surveyApps, type SurveyedApp } from '../domain/watch/appSurvey';
 import type { DeviceProbe } from '../probe/DeviceProbe';
 import { useServices } from '../services/ServicesContext';
 import type { KeyValueStore } from '../services/types';

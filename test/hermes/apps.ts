@@ -87,9 +87,9 @@ export async function runChecks() {
   assertEqual(app.installedAt, '2025-01-02T00:00:00.000Z', 'installedAt');
   assertEqual(listAppTraits(app), ['overlay', 'hidden'], 'traits');
   assertEqual(
-    getValueOrNull(app.installSource)?.storeName,
+    getValueOrNull(app.installSource)?.sourceName,
     'F-Droid',
-    'storeName',
+    'sourceName',
   );
   assertEqual(
     groups.map(group => group.risk),

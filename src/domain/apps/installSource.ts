@@ -1,8 +1,11 @@
 import type { RawInstallSource } from '../../probe/schemas/apps/packageDetails';
 
-/** `unrecorded`: a user app with no installer, so adb or a since removed app. */
+/**
+ * `transfer`: copied from another phone or a backup. `unrecorded`: a user app with
+ * no installer, so a removable preinstall, adb or a since removed app.
+ */
 export type InstallKind =
-  'store' | 'file' | 'adb' | 'system' | 'otherApp' | 'unrecorded';
+  'store' | 'transfer' | 'file' | 'adb' | 'system' | 'otherApp' | 'unrecorded';
 
 export interface InstallSource {
   kind: InstallKind;
@@ -10,8 +13,8 @@ export interface InstallSource {
   installer: string | null;
   /** The package that performed the install. Android 11 and later. */
   initiator: string | null;
-  /** Set when `kind` is `store`. */
-  storeName: string | null;
+  /** Set when `kind` is `store` or `transfer`. */
+  sourceName: string | null;
 }
 
 const STORE_NAMES = new Map([
@@ -34,6 +37,24 @@ const STORE_NAMES = new Map([
   ['com.oppo.market', 'OPPO App Market'],
   ['com.bbk.appstore', 'V-Appstore'],
   ['com.vivo.appstore', 'V-Appstore'],
+  // Agents that install only from their vendor's catalogue.
+  ['com.facebook.system', 'Meta App Installer'],
+  ['com.samsung.android.app.omcagent', 'Samsung Recommended Apps'],
+  ['com.samsung.android.app.watchmanager', 'Galaxy Wearable'],
+  ['com.xiaomi.discover', 'Xiaomi System Apps Updater'],
+]);
+
+const TRANSFER_TOOL_NAMES = new Map([
+  ['com.sec.android.easyMover', 'Smart Switch'],
+  ['com.samsung.android.scloud', 'Samsung Cloud'],
+  ['com.miui.huanji', 'Mi Mover'],
+  ['com.miui.backup', 'Xiaomi Backup'],
+  ['com.coloros.backuprestore', 'Clone Phone'],
+  ['com.oneplus.backuprestore', 'Clone Phone'],
+  ['com.hicloud.android.clone', 'Phone Clone'],
+  ['com.hihonor.android.clone', 'Device Clone'],
+  ['com.vivo.easyshare', 'EasyShare'],
+  ['com.stevesoltys.seedvault', 'Seedvault'],
 ]);
 
 const FILE_INSTALLERS = new Set([
@@ -56,7 +77,18 @@ function findInstallKind(
   if (FILE_PACKAGE_SOURCES.includes(packageSource)) return 'file';
   if (sourcePackage === null) return isSystem ? 'system' : 'unrecorded';
   if (FILE_INSTALLERS.has(sourcePackage)) return 'file';
+  if (TRANSFER_TOOL_NAMES.has(sourcePackage)) return 'transfer';
   return STORE_NAMES.has(sourcePackage) ? 'store' : 'otherApp';
+}
+
+function findSourceName(
+  kind: InstallKind,
+  sourcePackage: string,
+): string | null {
+  if (kind === 'store') return STORE_NAMES.get(sourcePackage) ?? null;
+  if (kind === 'transfer')
+    return TRANSFER_TOOL_NAMES.get(sourcePackage) ?? null;
+  return null;
 }
 
 export function classifyInstallSource(
@@ -66,9 +98,8 @@ export function classifyInstallSource(
   // A sideloaded app can name a store as `installer`; `initiator` is fixed.
   const sourcePackage = initiator ?? installer;
   const kind = findInstallKind(sourcePackage, packageSource, isSystem);
-  const storeName =
-    kind === 'store' ? STORE_NAMES.get(sourcePackage ?? '') : null;
-  return { kind, installer, initiator, storeName: storeName ?? null };
+  const sourceName = findSourceName(kind, sourcePackage ?? '');
+  return { kind, installer, initiator, sourceName };
 }
 
 export function isSideloaded({ kind }: InstallSource): boolean {
@@ -81,7 +112,8 @@ export function findClaimedStore({
   installer,
   initiator,
 }: InstallSource): string | null {
-  if (kind === 'store' || installer === null || installer === initiator)
-    return null;
+  // Transfer tools copy the record from the previous phone.
+  if (kind === 'store' || kind === 'transfer') return null;
+  if (installer === null || installer === initiator) return null;
   return STORE_NAMES.get(installer) ?? null;
 }

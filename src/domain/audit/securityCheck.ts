@@ -24,6 +24,7 @@ export const APP_NOTES = [
   'wallpaper',
   'widget',
   'playService',
+  'makerApp',
   'disabledApp',
   'disabledIcon',
   'misplacedSystemApp',

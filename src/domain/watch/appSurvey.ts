@@ -1,20 +1,16 @@
 import type { EnabledServices } from '../../probe/schemas/watch/enabledServices';
 import type { AppList } from '../apps/appList';
 import type { InstalledApp } from '../apps/installedApp';
+import { listPlatformSha1s } from '../apps/signers';
 import { type Fact, getValueOrNull, isKnown } from '../facts';
 import { type AppGrants, resolveAppGrants } from './appGrants';
 import { compareFlaggedApps, flagApp, type FlaggedApp } from './flaggedApp';
 import type { IndicatorIndex } from './indicators/matchIndicators';
-import {
-  listSignerSha1s,
-  matchInstalledApp,
-} from './indicators/matchInstalledApp';
+import { matchInstalledApp } from './indicators/matchInstalledApp';
 import {
   indexServiceGrants,
   listRunningAccessibilityPackages,
 } from './serviceGrants';
-
-export const PLATFORM_PACKAGE = 'android';
 
 /** The facts about the phone that decide which grants an app holds. */
 export interface GrantFacts {
@@ -37,7 +33,7 @@ export interface AppSurvey extends SurveyFacts {
   flaggedApps: FlaggedApp[];
 }
 
-/** `apps` must include `PLATFORM_PACKAGE` for its signers to be exempt. */
+/** `apps` must include `PLATFORM_PACKAGE` for its signers to be recognized. */
 export function surveyApps(
   apps: readonly InstalledApp[],
   { services, sdk }: GrantFacts,
@@ -45,9 +41,7 @@ export function surveyApps(
 ): SurveyedApp[] {
   const serviceGrants = indexServiceGrants(services);
   const deviceSdk = getValueOrNull(sdk);
-  const platformSha1s = listSignerSha1s(
-    apps.find(app => app.packageName === PLATFORM_PACKAGE),
-  );
+  const platformSha1s = listPlatformSha1s(apps);
   return apps.map(app => {
     const { grants, unreadGrants } = resolveAppGrants(
       app,
@@ -55,7 +49,8 @@ export function surveyApps(
       deviceSdk,
     );
     const match = matchInstalledApp(indicatorIndex, app, platformSha1s);
-    return { app, grants, unreadGrants, flag: flagApp(app, grants, match) };
+    const flag = flagApp(app, grants, match, platformSha1s);
+    return { app, grants, unreadGrants, flag };
   });
 }
 

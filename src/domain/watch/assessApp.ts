@@ -1,6 +1,5 @@
+import type { AppOrigin } from '../apps/appOrigin';
 import type { InstalledApp } from '../apps/installedApp';
-import { isSideloaded } from '../apps/installSource';
-import { isKnown } from '../facts';
 import { imitatesSystem } from './imitatesSystem';
 import { type Grant, GRANT_DEFINITIONS } from './powers';
 
@@ -37,7 +36,7 @@ const SUPPORTING_GRANTS: readonly Grant[] = [
 ];
 
 interface AppSigns {
-  source: 'store' | 'file' | 'other' | 'unread';
+  origin: AppOrigin;
   hasNoIcon: boolean;
   hasSystemName: boolean;
   hasAccessibility: boolean;
@@ -65,25 +64,26 @@ function countPowers(
   return powers.size;
 }
 
-function classifySource({ installSource }: InstalledApp): AppSigns['source'] {
-  if (!isKnown(installSource)) return 'unread';
-  if (isSideloaded(installSource.value)) return 'file';
-  return installSource.value.kind === 'store' ? 'store' : 'other';
-}
-
-function collectSigns(app: InstalledApp, grants: readonly Grant[]): AppSigns {
+function collectSigns(
+  app: InstalledApp,
+  grants: readonly Grant[],
+  origin: AppOrigin,
+): AppSigns {
   const monitoringCount = countPowers(grants, MONITORING_GRANTS);
   const hasAccessibility = grants.includes('accessibility');
   const isOnlyKeyboard =
     grants.includes('keyboard') && monitoringCount === 1 && !hasAccessibility;
   const lacksIcon =
     app.launcherEntry === 'none' || app.launcherEntry === 'disabled';
+  // Makers name their apps like the system, and ship plug-ins without an icon.
+  const canBeDisguised = origin !== 'maker';
   return {
-    source: classifySource(app),
+    origin,
     // Keyboards often have no icon.
-    hasNoIcon: lacksIcon && !isOnlyKeyboard,
+    hasNoIcon: canBeDisguised && lacksIcon && !isOnlyKeyboard,
     hasSystemName:
-      app.isSystem === true || imitatesSystem(app.packageName, app.label),
+      canBeDisguised &&
+      (app.isSystem === true || imitatesSystem(app.packageName, app.label)),
     hasAccessibility,
     monitoringCount,
     supportingCount: countPowers(grants, SUPPORTING_GRANTS),
@@ -96,32 +96,43 @@ function hasSeveralPowers(signs: AppSigns): boolean {
 }
 
 function decideSeverity(signs: AppSigns): Severity | null {
-  const { source, hasAccessibility, monitoringCount, supportingCount } = signs;
+  const { origin, hasAccessibility, monitoringCount, supportingCount } = signs;
   const isDisguised = signs.hasNoIcon || signs.hasSystemName;
-  if (monitoringCount + supportingCount === 0) return null;
-  if (source === 'store') {
-    const isUnusual = monitoringCount >= 3 && (isDisguised || hasAccessibility);
-    return isUnusual ? 'warn' : null;
+  const hasSeveral = hasSeveralPowers(signs);
+  const isUnusual = monitoringCount >= 3 && (isDisguised || hasAccessibility);
+  if (monitoringCount === 0) {
+    return origin === 'file' && isDisguised && supportingCount > 0
+      ? 'warn'
+      : null;
   }
-  if (source === 'file') {
-    if (isDisguised && monitoringCount > 0) return 'fail';
-    if (hasAccessibility && hasSeveralPowers(signs)) return 'fail';
-    return isDisguised || monitoringCount > 0 ? 'warn' : null;
+  switch (origin) {
+    case 'file':
+      return isDisguised || (hasAccessibility && hasSeveral) ? 'fail' : 'warn';
+    case 'other':
+      if (isDisguised && hasSeveral) return 'fail';
+      // Android 13 restricts accessibility for sideloads, but not for a dropper's app.
+      return isDisguised || hasSeveral || hasAccessibility ? 'warn' : null;
+    case 'transfer':
+    case 'unread':
+      // The original source is unknown, and is a store for most apps.
+      if (isDisguised && hasSeveral && hasAccessibility) return 'fail';
+      return isDisguised || isUnusual ? 'warn' : null;
+    case 'store':
+    case 'maker':
+      return isUnusual ? 'warn' : null;
   }
-  // Phone transfer tools also install apps, so this source alone is no sign.
-  if (isDisguised && hasSeveralPowers(signs)) return 'fail';
-  return isDisguised || hasSeveralPowers(signs) ? 'warn' : null;
 }
 
-/** Judges an app that is not part of the system image by its source and grants. */
+/** Judges an app that is not part of the system image by its origin and grants. */
 export function assessApp(
   app: InstalledApp,
   grants: readonly Grant[],
+  origin: AppOrigin,
 ): Assessment {
-  const signs = collectSigns(app, grants);
+  const signs = collectSigns(app, grants, origin);
   const isReasonPresent: Record<FlagReason, boolean> = {
-    fromFile: signs.source === 'file',
-    unknownSource: signs.source === 'other',
+    fromFile: origin === 'file',
+    unknownSource: origin === 'other' || origin === 'transfer',
     noIcon: signs.hasNoIcon,
     imitatesSystem: signs.hasSystemName,
     severalPowers: hasSeveralPowers(signs),

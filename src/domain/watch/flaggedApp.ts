@@ -1,3 +1,4 @@
+import { classifyOrigin } from '../apps/appOrigin';
 import type { InstalledApp } from '../apps/installedApp';
 import { assessApp, type FlagReason, type Severity } from './assessApp';
 import {
@@ -23,9 +24,12 @@ export function flagApp(
   app: InstalledApp,
   grants: readonly Grant[],
   match: IndicatorMatch | null,
+  platformSha1s: readonly string[],
 ): FlaggedApp | null {
   if (grants.length === 0 && match === null) return null;
-  const assessment = isRealSystemApp(app) ? null : assessApp(app, grants);
+  const assessment = isRealSystemApp(app)
+    ? null
+    : assessApp(app, grants, classifyOrigin(app, platformSha1s));
   const matchSeverity = match && getMatchSeverity(match);
   const severity =
     matchSeverity === 'fail' ? 'fail' : (assessment?.severity ?? matchSeverity);

@@ -49,6 +49,7 @@ export const apps = {
     timeout: 'Android took too long to answer.',
   },
   installer: {
+    transfer: 'Restored by {{sourceName}}',
     file: 'Installed from a file',
     adb: 'Installed from a computer (adb)',
     system: 'Came with the phone',

@@ -53,6 +53,7 @@ export const apps: Translation<typeof english> = {
     timeout: 'Android tardó demasiado en responder.',
   },
   installer: {
+    transfer: 'Restaurada por {{sourceName}}',
     file: 'Instalada desde un archivo',
     adb: 'Instalada desde una computadora (adb)',
     system: 'Venía con el teléfono',

@@ -168,7 +168,8 @@ export const audit: Translation<typeof english> = {
     widget: 'Un widget, que no suele tener icono',
     playService:
       'Un servicio que Google Play añade por su cuenta a casi todos los teléfonos',
-    disabledApp: 'La app está inhabilitada',
+    makerApp: 'Firmada por el fabricante del sistema de este teléfono',
+    disabledApp: 'La app está inhabilitada y no puede ejecutarse',
     disabledIcon: 'Tiene icono, pero está desactivado',
     misplacedSystemApp:
       'Figura como app del sistema, pero está junto a las del usuario',

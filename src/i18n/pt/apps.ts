@@ -53,6 +53,7 @@ export const apps: Translation<typeof english> = {
     timeout: 'O Android demorou demais para responder.',
   },
   installer: {
+    transfer: 'Restaurado pelo {{sourceName}}',
     file: 'Instalado de um arquivo',
     adb: 'Instalado por um computador (adb)',
     system: 'Veio com o celular',

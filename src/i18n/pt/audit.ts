@@ -169,7 +169,8 @@ export const audit: Translation<typeof english> = {
     widget: 'Um widget, que muitas vezes não tem ícone',
     playService:
       'Um serviço que o Google Play instala sozinho na maioria dos celulares',
-    disabledApp: 'O app está desativado',
+    makerApp: 'Assinado pelo fabricante do sistema deste celular',
+    disabledApp: 'O app está desativado e não pode ser executado',
     disabledIcon: 'Tem ícone, mas ele está desativado',
     misplacedSystemApp:
       'Marcado como app do sistema, mas guardado com os do usuário',

@@ -11,6 +11,7 @@ import { readTestApp } from './appFixtures';
 
 const { system, updatedSystem } = APPLICATION_FLAGS;
 const PLAY = 'com.android.vending';
+const SMART_SWITCH = 'com.sec.android.easyMover';
 const FILE_INSTALLER = 'com.google.android.packageinstaller';
 
 test.each<[string, Partial<SimulatedApp>, boolean | null]>([
@@ -47,6 +48,7 @@ test.each([
   [PLAY, PLAY, 2, false, 'store'],
   [PLAY, null, null, false, 'store'],
   [PLAY, 'com.android.shell', 1, false, 'adb'],
+  [PLAY, SMART_SWITCH, 0, false, 'transfer'],
   [PLAY, FILE_INSTALLER, null, false, 'file'],
   ['com.example.files', 'com.example.files', 3, false, 'file'],
   ['com.example.updater', 'com.example.updater', 2, false, 'otherApp'],
@@ -68,4 +70,12 @@ test('a sideloaded app that names a store as its installer is reported', () => {
     false,
   );
   expect(findClaimedStore(installSource)).toBe('Google Play');
+});
+
+test('a restored app that keeps its store as installer is not reported', () => {
+  const installSource = classifyInstallSource(
+    { installer: PLAY, initiator: SMART_SWITCH, packageSource: 0 },
+    false,
+  );
+  expect(findClaimedStore(installSource)).toBeNull();
 });

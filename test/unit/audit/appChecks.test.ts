@@ -7,6 +7,8 @@ import {
 } from '../../../dev/phones/apps/appsState';
 import { PACKAGE_NAMES } from '../../../dev/phones/apps/packageNames';
 import {
+  createInstallSource,
+  createSigning,
   createSimulatedApp,
   FILE_INSTALL,
 } from '../../../dev/phones/apps/simulatedApp';
@@ -107,6 +109,25 @@ test.each([
     'disabledIcon',
     'hiddenApps',
   ],
+  [
+    {
+      launcherActivity: null,
+      roles: ['widget'],
+      installSource: createInstallSource('com.example.dropper'),
+    },
+    'widget',
+    'hiddenApps',
+  ],
+  [
+    {
+      launcherActivity: null,
+      signing: createSigning('platform'),
+      installSource: createInstallSource(null),
+    },
+    'makerApp',
+    'explainedHiddenApps',
+  ],
+  [{ enabled: false }, 'disabledApp', 'explainedHiddenApps'],
   [{ flags: APPLICATION_FLAGS.system }, 'misplacedSystemApp', 'hiddenApps'],
 ])(
   'a hidden app with %j has the note %s and the reason %s',

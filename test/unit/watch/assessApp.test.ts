@@ -1,10 +1,13 @@
+import { updateApp } from '../../../dev/phones/apps/appsState';
 import {
   createInstallSource,
+  createSigning,
   FILE_INSTALL,
 } from '../../../dev/phones/apps/simulatedApp';
 import { imitatesSystem } from '../../../src/domain/watch/imitatesSystem';
 import {
   createPhoneWithApp,
+  createSigningWithSha1,
   surveyTestApp,
   TEST_PACKAGE,
   type TestApp,
@@ -12,8 +15,14 @@ import {
 
 const FROM_FILE = { installSource: FILE_INSTALL };
 const TRANSFERRED = {
-  installSource: createInstallSource('com.example.phonetransfer'),
+  installSource: createInstallSource('com.sec.android.easyMover'),
 };
+const FROM_UNKNOWN_APP = {
+  installSource: createInstallSource('com.example.dropper'),
+};
+const NO_INSTALLER = { installSource: createInstallSource(null) };
+const PLATFORM_SIGNED = { signing: createSigning('platform') };
+const AOSP_PLATFORM_KEY_SHA1 = '27196e386b875e76adf700e7ea84e4c6eee33dfa';
 const SPOOFED_STORE = {
   installSource: {
     installer: 'com.android.vending',
@@ -22,6 +31,11 @@ const SPOOFED_STORE = {
   },
 };
 const SMS_AND_LOCATION = 'READ_SMS ACCESS_BACKGROUND_LOCATION';
+const WATCH_PLUGIN: TestApp = {
+  launcherActivity: null,
+  services: ['notificationListener'],
+  permissions: SMS_AND_LOCATION,
+};
 
 async function readFlag(app: TestApp) {
   return (await surveyTestApp(createPhoneWithApp(app))).flag;
@@ -74,6 +88,22 @@ test.each<[string, TestApp]>([
     'a disabled sideloaded app',
     { ...FROM_FILE, enabled: false, permissions: SMS_AND_LOCATION },
   ],
+  [
+    'a messenger moved by a transfer tool',
+    { ...TRANSFERRED, permissions: `${SMS_AND_LOCATION} CAMERA RECORD_AUDIO` },
+  ],
+  [
+    'a removable preinstall with a system name and no monitoring power',
+    { ...NO_INSTALLER, label: 'Android Updater', permissions: 'RECORD_AUDIO' },
+  ],
+  [
+    'a platform-signed watch plug-in from a store',
+    { ...WATCH_PLUGIN, ...PLATFORM_SIGNED },
+  ],
+  [
+    'a platform-signed watch plug-in with no installer',
+    { ...WATCH_PLUGIN, ...PLATFORM_SIGNED, ...NO_INSTALLER },
+  ],
 ])('does not flag %s', async (_description, app) => {
   expect(await readFlag(app)).toBeNull();
 });
@@ -101,8 +131,27 @@ test.each<[string, TestApp, string[]]>([
   ],
   [
     'a powerful app from an unknown installer',
-    { ...TRANSFERRED, permissions: `${SMS_AND_LOCATION} CAMERA` },
+    { ...FROM_UNKNOWN_APP, permissions: `${SMS_AND_LOCATION} CAMERA` },
     ['unknownSource', 'severalPowers'],
+  ],
+  [
+    'an accessibility service from an unknown installer',
+    { ...FROM_UNKNOWN_APP, services: ['accessibility'] },
+    ['unknownSource'],
+  ],
+  [
+    'a third-party watch plug-in moved by a transfer tool',
+    { ...WATCH_PLUGIN, ...TRANSFERRED },
+    ['unknownSource', 'noIcon', 'severalPowers'],
+  ],
+  [
+    'a platform-signed app that reads screen, messages and location',
+    {
+      ...PLATFORM_SIGNED,
+      services: ['accessibility'],
+      permissions: SMS_AND_LOCATION,
+    },
+    ['severalPowers'],
   ],
 ])('warns about %s', async (_description, app, reasons) => {
   expect(await readFlag(app)).toMatchObject({ severity: 'warn', reasons });
@@ -139,14 +188,40 @@ test.each<[string, TestApp, string[]]>([
   [
     'a hidden, powerful app whose installer is gone',
     {
-      installSource: createInstallSource(null),
+      ...NO_INSTALLER,
       launcherActivity: null,
       permissions: `${SMS_AND_LOCATION} CAMERA`,
     },
     ['unknownSource', 'noIcon', 'severalPowers'],
   ],
+  [
+    'a hidden screen reader with several powers moved by a transfer tool',
+    { ...WATCH_PLUGIN, ...TRANSFERRED, services: ['accessibility'] },
+    ['unknownSource', 'noIcon', 'severalPowers'],
+  ],
+  [
+    'a hidden sideloaded app signed with a leaked platform key',
+    { ...WATCH_PLUGIN, ...PLATFORM_SIGNED, ...FROM_FILE },
+    ['fromFile', 'noIcon', 'severalPowers'],
+  ],
+  [
+    'a hidden platform-signed app from an unknown installer',
+    { ...WATCH_PLUGIN, ...PLATFORM_SIGNED, ...FROM_UNKNOWN_APP },
+    ['unknownSource', 'noIcon', 'severalPowers'],
+  ],
 ])('treats %s as serious', async (_description, app, reasons) => {
   expect(await readFlag(app)).toMatchObject({ severity: 'fail', reasons });
+});
+
+test('a platform key that AOSP publishes excuses no disguise', async () => {
+  const signing = createSigningWithSha1(AOSP_PLATFORM_KEY_SHA1);
+  const phone = createPhoneWithApp({
+    ...WATCH_PLUGIN,
+    ...NO_INSTALLER,
+    signing,
+  });
+  updateApp(phone, 'android', { signing });
+  expect((await surveyTestApp(phone)).flag?.severity).toBe('fail');
 });
 
 describe('imitatesSystem', () => {

@@ -4,10 +4,11 @@ import { sanitizeText } from '../../../domain/text/sanitizeText';
 
 /** For example "Google Play" or "Installed from a file". */
 export function formatInstallerName(
-  { kind, storeName, initiator, installer }: InstallSource,
+  { kind, sourceName, initiator, installer }: InstallSource,
   t: TFunction<'apps'>,
 ): string {
   const packageName = sanitizeText(initiator ?? installer ?? '');
-  if (kind === 'store') return storeName ?? packageName;
-  return t(`installer.${kind}`, { packageName });
+  const displayName = sourceName ?? packageName;
+  if (kind === 'store') return displayName;
+  return t(`installer.${kind}`, { packageName, sourceName: displayName });
 }

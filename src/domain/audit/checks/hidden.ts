@@ -1,5 +1,7 @@
 import type { AppList } from '../../apps/appList';
+import { type AppOrigin, classifyOrigin } from '../../apps/appOrigin';
 import type { InstalledApp } from '../../apps/installedApp';
+import { listPlatformSha1s } from '../../apps/signers';
 import { getValueOrNull, isKnown } from '../../facts';
 import {
   createAppListEvidence,
@@ -25,13 +27,23 @@ const PLAY_STORE_PACKAGE = 'com.android.vending';
 const PLAY_SERVICE_PACKAGES = [
   'com.google.android.safetycore',
   'com.google.android.contactkeys',
+  'com.google.android.instantapps.supervisor',
+  'com.google.ar.core',
 ];
 const ORDINARY_NOTES: readonly (AppNote | null)[] = [
   'playService',
   'keyboard',
   'wallpaper',
   'widget',
+  'makerApp',
+  'disabledApp',
 ];
+const ORDINARY_ORIGINS: readonly AppOrigin[] = ['maker', 'store', 'transfer'];
+
+interface HiddenApp {
+  reportedApp: ReportedApp;
+  isExplained: boolean;
+}
 
 // Any app can take one of these names, so the installer must match as well.
 function isPlayService({ packageName, installSource }: InstalledApp): boolean {
@@ -43,23 +55,29 @@ function isPlayService({ packageName, installSource }: InstalledApp): boolean {
   );
 }
 
-function findNote(app: InstalledApp): AppNote | null {
+function findNote(app: InstalledApp, origin: AppOrigin): AppNote | null {
   if (app.isSystem) return 'misplacedSystemApp';
   if (app.isEnabled === false) return 'disabledApp';
-  if (app.launcherEntry === 'disabled') return 'disabledIcon';
+  if (origin === 'maker') return 'makerApp';
   if (isPlayService(app)) return 'playService';
+  if (app.launcherEntry === 'disabled') return 'disabledIcon';
   if (app.isKeyboard) return 'keyboard';
   if (app.isWallpaper) return 'wallpaper';
   return app.hasWidget ? 'widget' : null;
 }
 
-function isExplained({ note, isSideloaded }: ReportedApp): boolean {
-  return ORDINARY_NOTES.includes(note) && isSideloaded === false;
+function describeHiddenApp(app: InstalledApp, origin: AppOrigin): HiddenApp {
+  const note = findNote(app, origin);
+  return {
+    reportedApp: createReportedApp(app, note),
+    isExplained:
+      ORDINARY_NOTES.includes(note) && ORDINARY_ORIGINS.includes(origin),
+  };
 }
 
-function decideVerdict(appList: AppList, hiddenApps: ReportedApp[]): Verdict {
+function decideVerdict(appList: AppList, hiddenApps: HiddenApp[]): Verdict {
   if (hiddenApps.length > 0) {
-    const detail = hiddenApps.every(isExplained)
+    const detail = hiddenApps.every(app => app.isExplained)
       ? 'explainedHiddenApps'
       : 'hiddenApps';
     return { status: 'warn', detail };
@@ -81,12 +99,13 @@ function createHiddenAppEvidence(app: InstalledApp): Evidence {
 
 export function checkHiddenApps({ appList }: AuditFacts): SecurityCheck {
   const hiddenApps = listKnownApps(appList).filter(app => app.isHidden);
-  const reportedApps = hiddenApps.map(app =>
-    createReportedApp(app, findNote(app)),
+  const platformSha1s = listPlatformSha1s(listKnownApps(appList));
+  const describedApps = hiddenApps.map(app =>
+    describeHiddenApp(app, classifyOrigin(app, platformSha1s)),
   );
   return createCheck(
     'hidden',
-    decideVerdict(appList, reportedApps),
+    decideVerdict(appList, describedApps),
     [
       createAppListEvidence(appList),
       createEvidence(
@@ -97,8 +116,8 @@ export function checkHiddenApps({ appList }: AuditFacts): SecurityCheck {
       ...hiddenApps.map(createHiddenAppEvidence),
     ],
     [
-      ...reportedApps.filter(app => !isExplained(app)),
-      ...reportedApps.filter(isExplained),
-    ],
+      ...describedApps.filter(app => !app.isExplained),
+      ...describedApps.filter(app => app.isExplained),
+    ].map(app => app.reportedApp),
   );
 }

@@ -1,3 +1,4 @@
+import { listSignerSha1s } from '../../apps/signers';
 import { createAppListEvidence } from '../../audit/appEvidence';
 import { createEvidence } from '../../audit/checkBuilders';
 import type { Evidence } from '../../audit/securityCheck';
@@ -8,7 +9,6 @@ import {
   getMatchSeverity,
   type IndicatorMatch,
 } from '../indicators/matchIndicators';
-import { listSignerSha1s } from '../indicators/matchInstalledApp';
 import type { Finding, FindingVerdict } from './finding';
 
 function decideMatchVerdict(matches: IndicatorMatch[]): FindingVerdict {

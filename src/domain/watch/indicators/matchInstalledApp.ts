@@ -1,18 +1,11 @@
 import type { InstalledApp } from '../../apps/installedApp';
-import { isKnown } from '../../facts';
+import { listSignerSha1s } from '../../apps/signers';
 import { isRealSystemApp } from '../isRealSystemApp';
 import {
   type IndicatorIndex,
   type IndicatorMatch,
   matchIndicators,
 } from './matchIndicators';
-
-/** Includes past signers, since key rotation must not hide a listed one. */
-export function listSignerSha1s(app: InstalledApp | undefined): string[] {
-  if (app === undefined || !isKnown(app.signing)) return [];
-  const { signers, pastSigners } = app.signing.value;
-  return signers.concat(pastSigners).map(signer => signer.sha1);
-}
 
 /**
  * Stalkerware copies the names of system packages and uses leaked platform keys,

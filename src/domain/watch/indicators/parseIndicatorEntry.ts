@@ -1,16 +1,9 @@
 import { z } from 'zod';
+import { isPublicTestKey } from '../../apps/signers';
 import { INDICATOR_TYPES, type IndicatorEntry } from './indicatorList';
 
 const PACKAGE_NAME = /^[A-Za-z]\w*(\.\w+)+$/;
 const SHA1_HEX = /^[0-9a-f]{40}$/;
-
-// AOSP publishes these private keys, so anyone can sign with them.
-const PUBLIC_TEST_KEY_SHA1S = new Set([
-  '61ed377e85d386a8dfee6b864bd85b0bfaa5af81', // testkey
-  '27196e386b875e76adf700e7ea84e4c6eee33dfa', // platform
-  '5b368cff2da2686996bc95eac190eaa4f5630fe5', // shared
-  'b79df4a82e90b57ea76525ab7037ab238a42f5d3', // media
-]);
 
 const valuesSchema = z.array(z.string().trim().catch('')).nullish();
 
@@ -36,7 +29,7 @@ export function parseIndicatorEntry(yamlValue: unknown): ParsedEntry | null {
   const packageNames = packages.filter(name => PACKAGE_NAME.test(name));
   const certificateSha1s = certificates
     .map(fingerprint => fingerprint.replace(/:/g, '').toLowerCase())
-    .filter(sha1 => SHA1_HEX.test(sha1) && !PUBLIC_TEST_KEY_SHA1S.has(sha1));
+    .filter(sha1 => SHA1_HEX.test(sha1) && !isPublicTestKey(sha1));
   const listedCount = packages.length + certificates.length;
   const keptCount = packageNames.length + certificateSha1s.length;
 
