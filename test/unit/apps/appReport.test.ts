@@ -1,4 +1,5 @@
 import type { SimulatedApp } from '../../../dev/phones/apps/simulatedApp';
+import { formatAccessLines } from '../../../src/components/screens/AppDetail/accessReport';
 import { createAppReport } from '../../../src/components/screens/AppDetail/appReport';
 import { createI18n } from '../../../src/i18n/createI18n';
 import { getFormatter } from '../../../src/i18n/formatter';
@@ -15,6 +16,7 @@ async function createReportLines(overrides: Partial<SimulatedApp>) {
     await readTestApp(overrides),
     context,
     i18n.getFixedT(null, 'permissions'),
+    formatAccessLines(null, i18n.getFixedT(null, 'watch')),
   );
   return report.text.split('\n');
 }

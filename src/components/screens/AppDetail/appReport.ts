@@ -9,6 +9,7 @@ export function createAppReport(
   foundApp: FoundApp,
   context: DetailContext,
   translatePermissions: TFunction<'permissions'>,
+  accessLines: readonly string[],
 ): SharedText {
   const { label, packageName } = foundApp.app;
   const title = context.t('detail.reportTitle');
@@ -34,6 +35,7 @@ export function createAppReport(
 
   const blocks = [
     [`${title}: ${label} (${packageName})`],
+    accessLines,
     ...sectionBlocks,
     [translatePermissions('title'), ...permissionLines],
   ];

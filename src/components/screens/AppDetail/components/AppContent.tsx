@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getValueOrNull } from '../../../../domain/facts';
+import { useAppAccess } from '../../../../hooks/useAppAccess';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useSystemActions } from '../../../../hooks/useSystemActions';
 import { useUsageAccess } from '../../../../hooks/useUsageAccess';
@@ -10,11 +11,12 @@ import { CapsuleButton } from '../../../common/CapsuleButton';
 import { Notice } from '../../../common/Notice';
 import { PermissionGroups } from '../../../common/PermissionGroups';
 import { WrapRow } from '../../../common/WrapRow';
+import { formatAccessLines } from '../accessReport';
 import { createDetailSections } from '../appDetailModel';
 import { createAppReport } from '../appReport';
+import { AccessSection } from './AccessSection';
 import { AppHero } from './AppHero';
 import { CustomRunRow } from './CustomRunRow';
-import { FlagSection } from './FlagSection';
 import { RowSection } from './RowSection';
 import { TraitSection } from './TraitSection';
 
@@ -24,18 +26,28 @@ export function AppContent({ foundApp }: { foundApp: FoundApp }): ReactElement {
   const { t } = useTranslation('apps');
   const { t: translateCommon } = useTranslation('common');
   const { t: translatePermissions } = useTranslation('permissions');
+  const { t: translateWatch } = useTranslation('watch');
   const { openSettings, shareText } = useSystemActions();
   const hasUsageAccess = useUsageAccess();
   const context = { ...useFormatter(), t, translateCommon };
   const sections = createDetailSections(foundApp, context);
   const { app } = foundApp;
+  const access = useAppAccess(app.packageName).data;
+  const surveyedApp = access?.status === 'found' ? access.surveyedApp : null;
   const hasLegacyGrants =
     app.targetSdk !== null && app.targetSdk < RUNTIME_PERMISSIONS_SDK_LEVEL;
+
+  function shareReport(): void {
+    const accessLines = formatAccessLines(surveyedApp, translateWatch);
+    shareText(
+      createAppReport(foundApp, context, translatePermissions, accessLines),
+    );
+  }
 
   return (
     <>
       <AppHero app={app} />
-      <FlagSection packageName={app.packageName} />
+      {surveyedApp !== null && <AccessSection surveyedApp={surveyedApp} />}
       <WrapRow>
         <CapsuleButton
           icon="gear"
@@ -48,9 +60,7 @@ export function AppContent({ foundApp }: { foundApp: FoundApp }): ReactElement {
           icon="share-nodes"
           label={t('detail.share')}
           style={styles.action}
-          onPress={() =>
-            shareText(createAppReport(foundApp, context, translatePermissions))
-          }
+          onPress={shareReport}
         />
       </WrapRow>
       <TraitSection app={app} />
