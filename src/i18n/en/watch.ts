@@ -104,10 +104,10 @@ export const watch = {
     powersLabel: 'It can',
     review: 'Review its access',
     caveat:
-      'These signs are not proof. If you installed this app yourself and know why it needs this access, there may be nothing to do.',
+      'These signs are not proof. If you installed this app yourself and know why it needs this access, there may be nothing to do. Android also records some installs by F-Droid and similar stores as files.',
   },
   reasons: {
-    fromFile: 'Installed from a file, not from a store',
+    fromFile: 'Installed from a file',
     unknownSource: 'Not installed by a store that Sonda knows',
     noIcon: 'It has no icon',
     imitatesSystem: 'Its name looks like part of the system, but it is not',
@@ -200,6 +200,10 @@ export const watch = {
     license: 'Licence',
     caveat:
       'The list holds only stalkerware that is already known, so finding none does not mean that nobody is watching. It also holds some apps that people use openly.',
+    otherFlaggedApps_one:
+      '{{count}} app is not on the list, but is worth a look for other reasons.',
+    otherFlaggedApps_other:
+      '{{count}} apps are not on the list, but are worth a look for other reasons.',
     invalidBundle:
       'The list that came with this copy of Sonda could not be read.',
     shorterQuestion: 'Use a shorter list?',
@@ -236,6 +240,7 @@ export const watch = {
   findingsLabel: 'Beyond the score',
   findingsNote: 'These findings do not change the score.',
   toolsLabel: 'Look further',
+  tagsDescription: 'AirTags and similar trackers near you',
   listIsNewer:
     'A stalkerware list was added after this audit. Run the audit again to use it.',
   findings: {
@@ -278,7 +283,7 @@ export const watch = {
       explanation:
         'A proxy sees which sites the phone contacts. Work and school networks often use one. Sonda sees only the proxy of the current network.',
       advice:
-        'Look at the proxy in the advanced options of your Wi-Fi network, and ask who runs it.',
+        'Look at the proxy in the advanced options of your Wi-Fi network, and ask who runs it. On mobile data, it is usually the carrier’s own.',
     },
     vpn: {
       title: 'VPN',
@@ -339,6 +344,7 @@ export const watch = {
     kinds: {
       signerChanged: 'Signed by someone else now',
       powersGained: 'Gained powers',
+      powersLost: 'Lost powers',
       added: 'Added',
       removed: 'Removed',
       signerRotated: 'New signing key, approved by the old one',

@@ -107,10 +107,10 @@ export const watch: Translation<typeof english> = {
     powersLabel: 'Puede',
     review: 'Revisar su acceso',
     caveat:
-      'Estas señales no son una prueba. Si tú instalaste esta app y sabes por qué necesita este acceso, quizá no haya nada que hacer.',
+      'Estas señales no son una prueba. Si tú instalaste esta app y sabes por qué necesita este acceso, quizá no haya nada que hacer. Android también registra como archivos algunas instalaciones de F-Droid y tiendas similares.',
   },
   reasons: {
-    fromFile: 'Se instaló desde un archivo, no desde una tienda',
+    fromFile: 'Se instaló desde un archivo',
     unknownSource: 'No la instaló una tienda que Sonda conozca',
     noIcon: 'No tiene icono',
     imitatesSystem: 'Por su nombre parece del sistema, pero no lo es',
@@ -207,6 +207,10 @@ export const watch: Translation<typeof english> = {
     license: 'Licencia',
     caveat:
       'La lista solo incluye software espía ya conocido, así que la falta de coincidencias no significa que nadie vigile. También incluye algunas apps que se usan abiertamente.',
+    otherFlaggedApps_one:
+      '{{count}} app no está en la lista, pero conviene revisarla por otros motivos.',
+    otherFlaggedApps_other:
+      '{{count}} apps no están en la lista, pero conviene revisarlas por otros motivos.',
     invalidBundle:
       'No se pudo leer la lista que venía con esta copia de Sonda.',
     shorterQuestion: '¿Usar una lista más corta?',
@@ -245,6 +249,7 @@ export const watch: Translation<typeof english> = {
   findingsLabel: 'Más allá de la puntuación',
   findingsNote: 'Estos hallazgos no cambian la puntuación.',
   toolsLabel: 'Mira más a fondo',
+  tagsDescription: 'AirTags y rastreadores similares cerca de ti',
   listIsNewer:
     'Se añadió una lista de software espía después de esta auditoría. Repite la auditoría para usarla.',
   findings: {
@@ -288,7 +293,7 @@ export const watch: Translation<typeof english> = {
       explanation:
         'Un proxy ve con qué sitios se comunica el teléfono. Las redes de trabajo y de escuelas suelen usar uno. Sonda solo ve el proxy de la red actual.',
       advice:
-        'Mira el proxy en las opciones avanzadas de tu red wifi y pregunta quién lo gestiona.',
+        'Mira el proxy en las opciones avanzadas de tu red wifi y pregunta quién lo gestiona. Con datos móviles, suele ser el del operador.',
     },
     vpn: {
       title: 'VPN',
@@ -350,6 +355,7 @@ export const watch: Translation<typeof english> = {
     kinds: {
       signerChanged: 'Ahora con la firma de otro autor',
       powersGained: 'Con más poderes',
+      powersLost: 'Con menos poderes',
       added: 'Añadidas',
       removed: 'Quitadas',
       signerRotated: 'Nueva clave de firma, aprobada por la anterior',

@@ -107,10 +107,10 @@ export const watch: Translation<typeof english> = {
     powersLabel: 'Ele pode',
     review: 'Revisar o acesso',
     caveat:
-      'Estes sinais não são prova. Se você instalou este app e sabe por que ele precisa desse acesso, talvez não haja nada a fazer.',
+      'Estes sinais não são prova. Se você instalou este app e sabe por que ele precisa desse acesso, talvez não haja nada a fazer. O Android também registra como arquivos algumas instalações do F-Droid e de lojas parecidas.',
   },
   reasons: {
-    fromFile: 'Instalado de um arquivo, não de uma loja',
+    fromFile: 'Instalado de um arquivo',
     unknownSource: 'Não foi instalado por uma loja que o Sonda conheça',
     noIcon: 'Não tem ícone',
     imitatesSystem: 'Pelo nome parece ser do sistema, mas não é',
@@ -206,6 +206,10 @@ export const watch: Translation<typeof english> = {
     license: 'Licença',
     caveat:
       'A lista só tem apps espiões já conhecidos, então não achar nada não significa que ninguém vigia. Ela também tem alguns apps usados abertamente.',
+    otherFlaggedApps_one:
+      '{{count}} app não consta na lista, mas vale conferi-lo por outros motivos.',
+    otherFlaggedApps_other:
+      '{{count}} apps não constam na lista, mas vale conferi-los por outros motivos.',
     invalidBundle:
       'Não foi possível ler a lista que veio com esta cópia do Sonda.',
     shorterQuestion: 'Usar uma lista menor?',
@@ -243,6 +247,7 @@ export const watch: Translation<typeof english> = {
   findingsLabel: 'Além da nota',
   findingsNote: 'Estes resultados não mudam a nota.',
   toolsLabel: 'Veja mais a fundo',
+  tagsDescription: 'AirTags e rastreadores parecidos perto de você',
   listIsNewer:
     'Uma lista de apps espiões foi adicionada depois desta auditoria. Repita a auditoria para usá-la.',
   findings: {
@@ -286,7 +291,7 @@ export const watch: Translation<typeof english> = {
       explanation:
         'Um proxy vê quais sites o celular acessa. Redes de trabalho e de escolas costumam usar um. O Sonda só vê o proxy da rede atual.',
       advice:
-        'Veja o proxy nas opções avançadas da sua rede Wi-Fi e pergunte quem o administra.',
+        'Veja o proxy nas opções avançadas da sua rede Wi-Fi e pergunte quem o administra. Nos dados móveis, costuma ser o da operadora.',
     },
     vpn: {
       title: 'VPN',
@@ -348,6 +353,7 @@ export const watch: Translation<typeof english> = {
     kinds: {
       signerChanged: 'Agora com a assinatura de outro autor',
       powersGained: 'Com mais poderes',
+      powersLost: 'Com menos poderes',
       added: 'Adicionados',
       removed: 'Removidos',
       signerRotated: 'Nova chave de assinatura, aprovada pela anterior',

@@ -109,3 +109,17 @@ test('a picked APK is matched by its certificate', async ({ preview }) => {
     ),
   ).toBeVisible();
 });
+
+test('a list without a match still points to a flagged app', async ({
+  preview,
+}) => {
+  await preview.open({ phone: 'watched' });
+  await importList(
+    preview,
+    '- name: Other\n  type: stalkerware\n  packages:\n  - com.example.other\n',
+  );
+  await expect(preview.getText(/^1 app is not on the list/)).toBeVisible();
+
+  await preview.getButton('Who can watch').click();
+  await expect(preview.app.getByTestId('hero-watchers')).toBeVisible();
+});

@@ -134,3 +134,23 @@ test('App detail says why an app is worth a look', async ({ preview }) => {
     'looks like part of the system',
   );
 });
+
+test('App detail lists the powers of an app that is not flagged', async ({
+  preview,
+}) => {
+  await preview.open();
+  await preview.openTab('Apps');
+  await preview.app
+    .getByPlaceholder(preview.translate('apps:searchPlaceholder'))
+    .fill('VaultKey');
+  await preview.getButton(/VaultKey Passwords/).click();
+  await preview.app.getByTestId('app-powers').click();
+  await expect(preview.app.getByTestId('revoke-screen')).toBeVisible();
+});
+
+test('the Security tab leads to the tag scan', async ({ preview }) => {
+  await preview.open();
+  await preview.openTab('Security');
+  await preview.app.getByTestId('open-tag-scan').click();
+  await expect(preview.screenTitle).toHaveText(['Tags nearby']);
+});

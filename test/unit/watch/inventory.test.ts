@@ -64,6 +64,15 @@ test('reports only the power that was gained', async () => {
   ).toEqual([createChatChange('powersGained', ['screen'])]);
 });
 
+test('reports a power that was revoked', async () => {
+  const older = await readPhoneInventory(phone =>
+    setServiceEnabled(phone, chat, 'accessibility', true),
+  );
+  expect(compareInventories(older, await readPhoneInventory()).changes).toEqual(
+    [createChatChange('powersLost', ['screen'])],
+  );
+});
+
 test('reports a replaced signer', async () => {
   expect(
     await listChanges(phone =>

@@ -8,6 +8,8 @@ import { HeroSummary } from '../HeroSummary';
 
 interface SurveyHeroProps {
   finding: Finding;
+  /** Defaults to the status of `finding`. */
+  tone?: Finding['status'];
   appCount: number;
   isRefreshing: boolean;
 }
@@ -15,13 +17,14 @@ interface SurveyHeroProps {
 /** The hero card of a finding that is read live from the installed apps. */
 export function SurveyHero({
   finding,
+  tone = finding.status,
   appCount,
   isRefreshing,
 }: SurveyHeroProps): ReactElement {
   const { t } = useTranslation('watch');
   const { formatNumber } = useFormatter();
   return (
-    <HeroCard tone={finding.status} testID={`hero-${finding.id}`}>
+    <HeroCard tone={tone} testID={`hero-${finding.id}`}>
       <HeroSummary
         label={t('hero.label')}
         headline={formatFindingDetail(t, finding)}

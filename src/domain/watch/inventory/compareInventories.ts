@@ -8,6 +8,7 @@ export const APP_CHANGE_KINDS = [
   'powersGained',
   'added',
   'removed',
+  'powersLost',
   'signerRotated',
 ] as const;
 
@@ -17,7 +18,7 @@ export interface AppChange {
   kind: AppChangeKind;
   packageName: string;
   label: string;
-  /** The powers gained, or all those of an added app. */
+  /** The powers gained or lost, or all those of an added app. */
   powers: Power[];
 }
 
@@ -49,6 +50,11 @@ function findSignerChange(
     : 'signerChanged';
 }
 
+/** Returns the powers that `app` holds and `otherApp` is known to lack. */
+function findExtraPowerMask(app: InventoryApp, otherApp: InventoryApp): number {
+  return app.powerMask & ~otherApp.powerMask & ~otherApp.unreadPowerMask;
+}
+
 function isFullyRead({ isFull, apps }: Inventory): boolean {
   return (
     isFull &&
@@ -72,11 +78,12 @@ export function compareInventories(
     unmatchedApps.delete(app.packageName);
     const signerChange = findSignerChange(olderApp, app);
     if (signerChange !== null) changes.push(createChange(signerChange, app));
-    const gainedMask =
-      app.powerMask & ~olderApp.powerMask & ~olderApp.unreadPowerMask;
+    const gainedMask = findExtraPowerMask(app, olderApp);
     if (gainedMask !== 0) {
       changes.push(createChange('powersGained', app, gainedMask));
     }
+    const lostMask = findExtraPowerMask(olderApp, app);
+    if (lostMask !== 0) changes.push(createChange('powersLost', app, lostMask));
   }
   if (newer.isFull) {
     unmatchedApps.forEach(app => changes.push(createChange('removed', app)));

@@ -8,7 +8,7 @@ import { StalkerwareListRow } from '../../../common/StalkerwareListRow';
 
 /** Links to the screens that work without an audit. */
 export function SecurityTools(): ReactElement {
-  const { t } = useTranslation(['watch', 'attestation']);
+  const { t } = useTranslation(['watch', 'attestation', 'radios']);
   const navigation = useStackNavigation();
   return (
     <Section label={t('toolsLabel')}>
@@ -21,6 +21,13 @@ export function SecurityTools(): ReactElement {
           onPress={() => navigation.navigate('WhoCanWatch')}
         />
         <StalkerwareListRow />
+        <ListRow
+          icon="tower-broadcast"
+          title={t('radios:bluetooth.scanForTags')}
+          description={t('tagsDescription')}
+          testID="open-tag-scan"
+          onPress={() => navigation.navigate('TagsNearby')}
+        />
         <ListRow
           icon="microchip"
           title={t('attestation:title')}
