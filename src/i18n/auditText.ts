@@ -22,6 +22,12 @@ export function formatHeadline(t: Translate, summary: AuditSummary): string {
   if (seriousAppCount > 0) {
     return t('headline.watching', { count: seriousAppCount });
   }
+  if (
+    summary.findingSummary.hasUntrustedBoot &&
+    summary.statusCounts.fail === 0
+  ) {
+    return t('headline.untrustedBoot');
+  }
   const status = getWorstStatus(summary);
   if (status !== 'unknown') {
     return t(`headline.${status}`, {

@@ -26,7 +26,6 @@ export function formatFindingItems(
   { formatDate }: Formatter,
   { id, items = [] }: Finding,
 ): string[] {
-  return items.map(item =>
-    id === 'securityPatch' ? formatDate(item) : sanitizeText(item),
-  );
+  const areDates = id === 'securityPatch' || id === 'attestation';
+  return items.map(item => (areDates ? formatDate(item) : sanitizeText(item)));
 }

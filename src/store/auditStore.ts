@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { AttestationResult } from '../domain/attestation/judgeAttestation';
 import type { AuditDetails, AuditSummary } from '../domain/audit/auditSummary';
+import {
+  applyBootAttestation,
+  createBootAttestation,
+} from '../domain/watch/findings/attestation';
 import type { Inventory } from '../domain/watch/inventory/inventory';
+import { readBootAttestation, writeBootAttestation } from './attestationRecord';
 import { loadIndicators } from './indicatorRecords';
 import {
   readLastAuditParts,
@@ -29,6 +35,8 @@ export interface AuditStoreState {
   loadDetails(): void;
   /** Does nothing while a run is in progress. Never rejects. */
   runAudit(): Promise<void>;
+  /** Applies a boot verdict to the last audit and later ones. Ignores other results. */
+  recordAttestation(result: AttestationResult): void;
 }
 
 export function createAuditStore({
@@ -54,7 +62,10 @@ export function createAuditStore({
       setState({ isRunning: true, errorText: null });
       try {
         const { index } = await loadIndicators({ probe, storage });
-        const audit = await probe.runAudit(index);
+        const audit = applyBootAttestation(
+          await probe.runAudit(index),
+          readBootAttestation(storage),
+        );
         const baseline = readNextBaseline(storage);
         const hasWriteFailed = !writeLastAudit(storage, audit, baseline);
         setState({ ...audit, baseline, hasWriteFailed, isDamaged: false });
@@ -63,6 +74,24 @@ export function createAuditStore({
       } finally {
         setState({ isRunning: false });
       }
+    },
+    recordAttestation(result) {
+      const attestation = createBootAttestation(
+        result,
+        new Date().toISOString(),
+      );
+      if (attestation === null) return;
+      const isWritten = writeBootAttestation(storage, attestation);
+      getState().loadDetails();
+      const { summary, details, inventory, baseline } = getState();
+      if (summary === null || details === null) return;
+      const audit = applyBootAttestation(
+        { summary, details, inventory },
+        attestation,
+      );
+      const hasWriteFailed =
+        !isWritten || !writeLastAudit(storage, audit, baseline);
+      setState({ ...audit, hasWriteFailed });
     },
   }));
 }

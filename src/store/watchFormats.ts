@@ -10,6 +10,7 @@ const countSchema = z.int().nonnegative();
 export const findingSummarySchema = z.object({
   stalkerwareCount: countSchema,
   seriousAppCount: countSchema,
+  hasUntrustedBoot: z.boolean().default(false),
   warnCount: countSchema,
   unreadCount: countSchema,
 });

@@ -93,7 +93,10 @@ export function countAllStatuses({
   findingSummary,
 }: AuditSummary): Record<CheckStatus, number> {
   return {
-    fail: statusCounts.fail + findingSummary.seriousAppCount,
+    fail:
+      statusCounts.fail +
+      findingSummary.seriousAppCount +
+      Number(findingSummary.hasUntrustedBoot),
     warn: statusCounts.warn + findingSummary.warnCount,
     unknown: statusCounts.unknown + findingSummary.unreadCount,
     pass: statusCounts.pass,

@@ -6,7 +6,7 @@ export const attestation = {
       'A rooted phone can lie about itself. Its secure hardware keeps its own record of how the phone started. Sonda asks it to sign that record for a temporary key, then deletes the key.',
     googleTitle: 'Android may contact Google',
     googleMessage:
-      'To answer, Android may fetch new certificates from Google. Sonda itself sends nothing and does not save the answer.',
+      'To answer, Android may fetch new certificates from Google. Sonda itself sends nothing, and keeps only the verdict, for the audit.',
     action: 'Ask the hardware',
   },
   pending: 'Asking the hardware. This can take up to 30 seconds.',

@@ -17,6 +17,7 @@ export const audit = {
     stalkerware_other: '{{count}} apps match known stalkerware',
     watching_one: '{{count}} app may be watching this phone',
     watching_other: '{{count}} apps may be watching this phone',
+    untrustedBoot: 'This phone’s system may be modified',
     partlyRead: 'Nothing found in what could be read',
     fail_one: '{{count}} serious finding',
     fail_other: '{{count}} serious findings',

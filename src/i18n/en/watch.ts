@@ -292,6 +292,13 @@ export const watch = {
       advice:
         'If you use a VPN, there is nothing to do. Otherwise, Android’s VPN settings name any app that runs one.',
     },
+    attestation: {
+      title: 'What the hardware says',
+      explanation:
+        'The secure hardware keeps its own record of how the phone started. Root tools can fool the Bootloader check far more easily than that record. The date is when you last asked.',
+      advice:
+        'If you did not change the system yourself, have the maker’s software reinstalled before you trust this phone.',
+    },
   },
   details: {
     absent: 'This phone does not report it',
@@ -329,6 +336,7 @@ export const watch = {
     vpnActive: 'A VPN is on',
     noNetwork: 'Cannot be read while the phone is offline',
     noVpn: 'No VPN found',
+    untrustedBoot: 'It reported an unlocked or altered start-up',
   },
   changes: {
     label: 'What changed',

@@ -9,7 +9,7 @@ export const attestation: Translation<typeof english> = {
       'Un teléfono con root puede mentir sobre sí mismo. Su hardware de seguridad lleva su propio registro de cómo arrancó. Sonda le pide que firme ese registro para una clave temporal y luego borra la clave.',
     googleTitle: 'Android puede contactar con Google',
     googleMessage:
-      'Para responder, Android puede pedir certificados nuevos a Google. Sonda no envía nada ni guarda la respuesta.',
+      'Para responder, Android puede pedir certificados nuevos a Google. Sonda no envía nada y solo guarda el resultado, para la auditoría.',
     action: 'Preguntar al hardware',
   },
   pending: 'Preguntando al hardware. Puede tardar hasta 30 segundos.',

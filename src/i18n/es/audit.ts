@@ -20,6 +20,7 @@ export const audit: Translation<typeof english> = {
     stalkerware_other: '{{count}} apps coinciden con software espía conocido',
     watching_one: '{{count}} app podría estar vigilando este teléfono',
     watching_other: '{{count}} apps podrían estar vigilando este teléfono',
+    untrustedBoot: 'El sistema puede estar modificado',
     partlyRead: 'Nada en lo que se pudo leer',
     fail_one: '{{count}} hallazgo grave',
     fail_other: '{{count}} hallazgos graves',

@@ -302,6 +302,13 @@ export const watch: Translation<typeof english> = {
       advice:
         'Si usas una VPN, no hay nada que hacer. Si no, los ajustes de VPN de Android muestran qué app tiene una activa.',
     },
+    attestation: {
+      title: 'Qué dice el hardware',
+      explanation:
+        'El hardware seguro guarda su propio registro de cómo arrancó el teléfono. Las herramientas de root engañan con más facilidad a la comprobación del bootloader que a ese registro. La fecha es la de tu última consulta.',
+      advice:
+        'Si no cambiaste tú el sistema, pide que reinstalen el software del fabricante antes de confiar en este teléfono.',
+    },
   },
   details: {
     absent: 'Este teléfono no da el dato',
@@ -340,6 +347,7 @@ export const watch: Translation<typeof english> = {
     vpnActive: 'Hay una VPN activa',
     noNetwork: 'No se puede leer sin conexión',
     noVpn: 'No se encontró ninguna VPN',
+    untrustedBoot: 'Informó de un arranque sin bloqueo o alterado',
   },
   changes: {
     label: 'Qué cambió',

@@ -9,7 +9,7 @@ export const attestation: Translation<typeof english> = {
       'Um celular com root pode mentir sobre si mesmo. O hardware de segurança mantém o próprio registro de como ele iniciou. O Sonda pede que ele assine esse registro para uma chave temporária e depois apaga a chave.',
     googleTitle: 'O Android pode contatar o Google',
     googleMessage:
-      'Para responder, o Android pode buscar novos certificados no Google. O Sonda não envia nada nem salva a resposta.',
+      'Para responder, o Android pode buscar novos certificados no Google. O Sonda não envia nada e só guarda o resultado, para a auditoria.',
     action: 'Perguntar ao hardware',
   },
   pending: 'Perguntando ao hardware. Isso pode levar até 30 segundos.',

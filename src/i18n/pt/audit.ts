@@ -20,6 +20,7 @@ export const audit: Translation<typeof english> = {
     stalkerware_other: '{{count}} apps coincidem com apps espiões conhecidos',
     watching_one: '{{count}} app pode estar vigiando este celular',
     watching_other: '{{count}} apps podem estar vigiando este celular',
+    untrustedBoot: 'O sistema pode estar modificado',
     partlyRead: 'Nada no que pôde ser lido',
     fail_one: '{{count}} problema grave',
     fail_other: '{{count}} problemas graves',

@@ -300,6 +300,13 @@ export const watch: Translation<typeof english> = {
       advice:
         'Se você usa uma VPN, não há nada a fazer. Se não usa, as configurações de VPN do Android mostram qual app mantém uma ativa.',
     },
+    attestation: {
+      title: 'O que o hardware diz',
+      explanation:
+        'O hardware de segurança mantém o próprio registro de como o celular iniciou. Ferramentas de root enganam a verificação do bootloader com mais facilidade do que esse registro. A data é a da sua última consulta.',
+      advice:
+        'Se não foi você quem mudou o sistema, peça para reinstalar o software do fabricante antes de confiar neste celular.',
+    },
   },
   details: {
     absent: 'Este celular não informa isso',
@@ -338,6 +345,7 @@ export const watch: Translation<typeof english> = {
     vpnActive: 'Há uma VPN ativa',
     noNetwork: 'Não pode ser lido sem conexão',
     noVpn: 'Nenhuma VPN encontrada',
+    untrustedBoot: 'Informou um sistema sem bloqueio ou alterado',
   },
   changes: {
     label: 'O que mudou',

@@ -1,3 +1,4 @@
+import { runAudit } from '../audit/auditSteps';
 import { expect, test } from '../support/fixtures';
 import { askHardware, openAttestation } from './attestationActions';
 
@@ -69,4 +70,20 @@ test('a failed request can be retried', async ({ preview }) => {
   await expect(
     preview.getText('The hardware vouches for a locked start'),
   ).toBeVisible();
+});
+
+test('a contradiction leads the headline of a later audit', async ({
+  preview,
+}) => {
+  await preview.panel.getByLabel('Attests an unlocked boot').check();
+  await askHardware(preview);
+  await expect(
+    preview.getText('The hardware contradicts Android'),
+  ).toBeVisible();
+
+  await preview.restart();
+  await runAudit(preview);
+  await expect(preview.app.getByTestId('audit-score')).toContainText(
+    /95.*This phone’s system may be modified/,
+  );
 });

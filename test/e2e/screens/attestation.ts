@@ -3,6 +3,7 @@ import {
   askHardware,
   openAttestation,
 } from '../attestation/attestationActions';
+import { runAudit } from '../audit/auditSteps';
 import type { ScreenEntry } from '../support/screenCatalog';
 
 function createResultEntry(
@@ -30,4 +31,19 @@ export const SCREENS: ScreenEntry[] = [
   }),
   createResultEntry('attestation-software', { keystore: 'software' }),
   { ...createResultEntry('attestation-silent', {}), phone: 'silent' },
+  {
+    name: 'attestation-audit-finding',
+    async navigate(preview) {
+      await preview.page.evaluate(() =>
+        window.sondaPreview.phone.attestation.setState({
+          isBootloaderUnlocked: true,
+        }),
+      );
+      await openAttestation(preview);
+      await askHardware(preview);
+      await preview.app.getByTestId('claim-isLocked').waitFor();
+      await preview.restart();
+      await runAudit(preview);
+    },
+  },
 ];

@@ -20,13 +20,18 @@ export function AuditResults({
   const areAppsFirst =
     flaggedApps.some(app => app.severity === 'fail') ||
     !checks.some(check => check.status === 'fail');
+  const areFindingsFirst = findings.some(({ id }) => id === 'attestation');
+  const findingList = findings.length > 0 && (
+    <FindingList findings={findings} />
+  );
   return (
     <>
       {areAppsFirst && <FlaggedApps apps={flaggedApps} />}
+      {areFindingsFirst && findingList}
       {changes}
       <CheckList checks={checks}>
         {!areAppsFirst && <FlaggedApps apps={flaggedApps} />}
-        {findings.length > 0 && <FindingList findings={findings} />}
+        {!areFindingsFirst && findingList}
         {tools}
       </CheckList>
     </>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isFinding } from '../../../domain/audit/securityCheck';
 import type {
   Finding,
   FindingId,
@@ -20,13 +21,14 @@ export const ICON_BY_FINDING: Record<FindingId, IconName> = {
   userCertificates: 'certificate',
   proxy: 'route',
   vpn: 'network-wired',
+  attestation: 'microchip',
 };
 
 export function FindingRow({ finding }: { finding: Finding }): ReactElement {
   const { t } = useTranslation('watch');
   // Flagged apps already have their own cards.
   const [isExpanded, setIsExpanded] = useState(
-    finding.status === 'warn' && !isAppFinding(finding),
+    isFinding(finding.status) && !isAppFinding(finding),
   );
   return (
     <View testID={`finding-${finding.id}`}>

@@ -14,7 +14,7 @@ const SETTINGS_PAGE_BY_FINDING = {
 
 /** The button that leads from a finding to the screen or settings page for it. */
 export function useFindingAction(id: FindingId): CapsuleButtonProps {
-  const { t } = useTranslation(['watch', 'common']);
+  const { t } = useTranslation(['watch', 'attestation', 'common']);
   const { openSettings } = useSystemActions();
   const navigation = useStackNavigation();
   switch (id) {
@@ -27,6 +27,11 @@ export function useFindingAction(id: FindingId): CapsuleButtonProps {
       return {
         label: t('openList'),
         onPress: () => navigation.navigate('KnownStalkerware'),
+      };
+    case 'attestation':
+      return {
+        label: t('attestation:askAgain'),
+        onPress: () => navigation.navigate('Attestation'),
       };
     default:
       return {

@@ -8,6 +8,7 @@ export const FINDING_IDS = [
   'userCertificates',
   'proxy',
   'vpn',
+  'attestation',
 ] as const;
 
 /** Saved reports hold these keys: add to the list, but never rename an entry. */
@@ -48,6 +49,8 @@ export const FINDING_REASONS = [
   'vpnActive',
   'noNetwork',
   'noVpn',
+  // attestation
+  'untrustedBoot',
 ] as const;
 
 export type FindingId = (typeof FINDING_IDS)[number];

@@ -7,6 +7,8 @@ export interface FindingSummary {
   stalkerwareCount: number;
   /** Apps of severity `fail`, including those of `stalkerwareCount`. */
   seriousAppCount: number;
+  /** The hardware reported a boot failure that the bootloader check missed. */
+  hasUntrustedBoot: boolean;
   warnCount: number;
   unreadCount: number;
 }
@@ -14,6 +16,7 @@ export interface FindingSummary {
 export const EMPTY_FINDING_SUMMARY: FindingSummary = {
   stalkerwareCount: 0,
   seriousAppCount: 0,
+  hasUntrustedBoot: false,
   warnCount: 0,
   unreadCount: 0,
 };
@@ -39,6 +42,7 @@ export function summarizeFindings(
     stalkerwareCount:
       findings.find(({ detail }) => detail === 'strongMatch')?.count ?? 0,
     seriousAppCount: seriousApps.length,
+    hasUntrustedBoot: findings.some(({ detail }) => detail === 'untrustedBoot'),
     warnCount: settingWarnings.length + flaggedApps.length - seriousApps.length,
     unreadCount: unreadFindings.length,
   };
