@@ -30,7 +30,7 @@ export const sizes = {
   dialogMaxWidth: 480,
 } as const;
 
-export const durationsMs = { short: 120, medium: 240, long: 320 } as const;
+export const durationsMs = { medium: 240, long: 320 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
 

@@ -1,3 +1,5 @@
+import { clampNumber } from '../clampNumber';
+
 // Android silently ignores an app's sixth BLE scan within 30 s. The extra second
 // covers the delay between Sonda's timestamp and Android's.
 const THROTTLE_WINDOW_MS = 31_000;
@@ -19,5 +21,5 @@ export function getScanDelayMs(
   if (oldestStartTime === undefined) return 0;
   const delayMs = oldestStartTime + THROTTLE_WINDOW_MS - now;
   // The upper bound applies if the system clock was set back.
-  return Math.min(Math.max(delayMs, 0), THROTTLE_WINDOW_MS);
+  return clampNumber(delayMs, 0, THROTTLE_WINDOW_MS);
 }

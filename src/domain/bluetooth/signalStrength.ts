@@ -1,3 +1,5 @@
+import { clampNumber } from '../clampNumber';
+
 export type SignalStrength = 'strong' | 'medium' | 'weak';
 
 const MIN_VALID_RSSI_DBM = -126;
@@ -24,7 +26,7 @@ export function smoothSignal(
 export function getSignalFraction(signalDbm: number): number {
   const fraction =
     (signalDbm - GAUGE_MIN_DBM) / (GAUGE_MAX_DBM - GAUGE_MIN_DBM);
-  return Math.min(Math.max(fraction, 0), 1);
+  return clampNumber(fraction, 0, 1);
 }
 
 export function classifySignal(signalDbm: number): SignalStrength {

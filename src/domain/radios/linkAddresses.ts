@@ -1,4 +1,5 @@
 import type { Link } from '../../probe/schemas/radios/wifi';
+import { clampNumber } from '../clampNumber';
 
 export interface LinkAddresses {
   ipv4Address: string | null;
@@ -21,7 +22,7 @@ function removeZoneId(address: string): string {
 
 function formatSubnetMask(prefixLength: number): string {
   const octets = [0, 8, 16, 24].map(bitOffset => {
-    const networkBitCount = Math.min(Math.max(prefixLength - bitOffset, 0), 8);
+    const networkBitCount = clampNumber(prefixLength - bitOffset, 0, 8);
     return 256 - 2 ** (8 - networkBitCount);
   });
   return octets.join('.');

@@ -20,7 +20,6 @@ export const common = {
   none: 'None',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   save: 'Save',
   delete: 'Delete',
   undo: 'Undo',

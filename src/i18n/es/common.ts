@@ -28,7 +28,6 @@ export const common: Translation<typeof english> = {
   none: 'Ninguno',
   back: 'Atrás',
   cancel: 'Cancelar',
-  close: 'Cerrar',
   save: 'Guardar',
   delete: 'Eliminar',
   undo: 'Deshacer',

@@ -28,7 +28,6 @@ export const common: Translation<typeof english> = {
   none: 'Nenhum',
   back: 'Voltar',
   cancel: 'Cancelar',
-  close: 'Fechar',
   save: 'Salvar',
   delete: 'Excluir',
   undo: 'Desfazer',

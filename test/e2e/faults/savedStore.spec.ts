@@ -3,13 +3,14 @@ import { GUEST_PHONE, PRINTER } from '../../../dev/phones/network/homeDevices';
 import { listKeyKinds, readStoreFixture } from '../../support/storeFixture';
 import { SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
 import { openHistory, saveNewReport } from '../audit/auditSteps';
-import { grantRadioPermissions, openCategory } from '../radios/navigation';
+import { grantRadioPermissions } from '../radios/navigation';
 import { expect, test } from '../support/fixtures';
 import {
   getHostRow,
   openNetworkScan,
   runScanToEnd,
 } from '../support/networkScan';
+import { openCategory } from '../support/openCategory';
 import type { Preview } from '../support/Preview';
 import { openKnownStalkerware, pickListFile } from '../watch/watchSteps';
 import { listStoredKeys, returnToTabs } from './faultSteps';

@@ -1,7 +1,7 @@
 import { formatCpuinfo } from '../../../dev/phones/hardware/models/modelFacts';
 import { expect, test } from '../support/fixtures';
+import { openCategory } from '../support/openCategory';
 import type { Preview } from '../support/Preview';
-import { openCategory } from './navigation';
 
 function loadCpuinfoFile(preview: Preview, text: string) {
   return preview.panel.getByLabel('Load /proc/cpuinfo').setInputFiles({

@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
-import type { CategoryId } from '../../../src/categories/CategoryDefinition';
 import type { SensorKind } from '../../../src/domain/hardware/sensors/sensorTypes';
+import { openCategory } from '../support/openCategory';
 import type { Preview } from '../support/Preview';
-
-export async function openCategory(preview: Preview, categoryId: CategoryId) {
-  await preview.openTab('Device');
-  await preview.app.getByTestId(`category-${categoryId}`).click();
-  await expect(preview.app.getByTestId('category-hero')).toBeVisible();
-}
 
 export async function openSensor(preview: Preview, kind: SensorKind) {
   await openCategory(preview, 'sensors');

@@ -1,10 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import {
-  getRow,
-  grantRadioPermissions,
-  openCategory,
-  setRadiosState,
-} from './navigation';
+import { openCategory } from '../support/openCategory';
+import { getRow, grantRadioPermissions, setRadiosState } from './navigation';
 
 test.beforeEach(({ preview }) => preview.open());
 

@@ -1,6 +1,5 @@
-import { expect } from '@playwright/test';
 import type { RadiosState } from '../../../dev/phones/radios/radiosState';
-import type { CategoryId } from '../../../src/categories/CategoryDefinition';
+import { openCategory } from '../support/openCategory';
 import type { Preview } from '../support/Preview';
 
 export function grantRadioPermissions(preview: Preview) {
@@ -23,12 +22,6 @@ export function setRadiosState(preview: Preview, state: Partial<RadiosState>) {
     changes => window.sondaPreview.phone.radios.setState(changes),
     state,
   );
-}
-
-export async function openCategory(preview: Preview, categoryId: CategoryId) {
-  await preview.openTab('Device');
-  await preview.app.getByTestId(`category-${categoryId}`).click();
-  await expect(preview.app.getByTestId('category-hero')).toBeVisible();
 }
 
 export async function openTagsNearby(preview: Preview) {

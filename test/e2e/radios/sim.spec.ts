@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { getRow, openCategory } from './navigation';
+import { openCategory } from '../support/openCategory';
+import { getRow } from './navigation';
 
 test.beforeEach(async ({ preview }) => {
   await preview.open();

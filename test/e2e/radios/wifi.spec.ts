@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
+import { openCategory } from '../support/openCategory';
 import type { Preview } from '../support/Preview';
-import { getRow, grantRadioPermissions, openCategory } from './navigation';
+import { getRow, grantRadioPermissions } from './navigation';
 
 const SSID_LABEL = 'Name (SSID)';
 

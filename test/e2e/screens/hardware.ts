@@ -1,10 +1,7 @@
 import type { PhoneProfile } from '../../../dev/phones/profiles';
 import type { CategoryId } from '../../../src/categories/CategoryDefinition';
-import {
-  openCategory,
-  openSensor,
-  refuseSensorListeners,
-} from '../hardware/navigation';
+import { openSensor, refuseSensorListeners } from '../hardware/navigation';
+import { openCategory } from '../support/openCategory';
 import type { ScreenEntry } from '../support/screenCatalog';
 
 function createCategoryEntry(

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import {
   grantRadioPermissions,
-  openCategory,
   openTagsNearby,
   setRadiosState,
 } from '../radios/navigation';
+import { openCategory } from '../support/openCategory';
 import type { ScreenEntry } from '../support/screenCatalog';
 
 const CATEGORY_IDS = ['cellular', 'wifi', 'bluetooth', 'sim'] as const;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampNumber } from '../../../domain/clampNumber';
 import { radii, spacing, useTheme } from '../../../theme';
 
 interface BarGaugeProps {
@@ -15,7 +16,7 @@ export function BarGauge({
   isOnHero = false,
 }: BarGaugeProps): ReactElement {
   const { colors, tones } = useTheme();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clampNumber(fraction, 0, 1) * 100);
   const trackColor = isOnHero ? colors.heroTrack : colors.border;
   const fillColor = isOnHero ? colors.onHero : tones.accent.fill;
   return (

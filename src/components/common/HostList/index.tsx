@@ -10,7 +10,7 @@ import { useHostLabelsStore } from '../../../store/hostLabelsStore';
 import { spacing } from '../../../theme';
 import { FilterBar } from '../FilterBar';
 import { FilterChip } from '../FilterChip';
-import { listContentStyle } from '../ScreenLayout';
+import { LIST_PROPS } from '../ScreenLayout';
 import { Section } from '../Section';
 import { Typography } from '../Typography';
 import { EmptyFilterCard } from './EmptyFilterCard';
@@ -24,9 +24,6 @@ import {
   type HostListItem,
 } from './hostListModel';
 import { HostRow } from './HostRow';
-
-// Anchoring would scroll the progress out of view as hosts are inserted above.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface HostListProps {
   scan: ScanResult;
@@ -85,12 +82,11 @@ export function HostList({ scan, children }: HostListProps): ReactElement {
   return (
     <>
       <FlashList
+        {...LIST_PROPS}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         renderItem={renderItem}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         ListHeaderComponent={header}
         ListFooterComponent={items.length === 0 ? null : footer}
         ListEmptyComponent={

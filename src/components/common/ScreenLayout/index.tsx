@@ -25,6 +25,15 @@ export const listContentStyle = {
   paddingBottom: spacing.xxl,
 };
 
+/** The props of a FlashList whose rows are filtered, sorted or inserted. */
+export const LIST_PROPS = {
+  contentContainerStyle: listContentStyle,
+  keyboardShouldPersistTaps: 'handled',
+  // By default FlashList follows the first visible row, which scrolls the header
+  // and any row inserted above it out of view.
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
 /** The frame of every screen: insets, title bar, width limit and scrolling. */
 export function ScreenLayout({
   pinned,

@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { MessageCard } from '../MessageCard';
-import { listContentStyle } from '../ScreenLayout';
+import { LIST_PROPS } from '../ScreenLayout';
 import { SearchField } from '../SearchField';
 import { createSearchIndex, searchIndex } from './searchableListModel';
-
-// Without this, FlashList scrolls to keep a row in place when the filter changes.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface SearchableListProps<Item> {
   items: readonly Item[];
@@ -53,6 +50,7 @@ export function SearchableList<Item>({
         </View>
       )}
       <FlashList
+        {...LIST_PROPS}
         data={matchingItems}
         keyExtractor={getItemKey}
         renderItem={({ item }) => (
@@ -68,9 +66,6 @@ export function SearchableList<Item>({
             />
           ) : null
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={listContentStyle}
       />
     </>
   );

@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../routes/navigationHooks';
 import { useReportsStore } from '../../../store/reportsStore';
 import { MessageCard } from '../../common/MessageCard';
-import { listContentStyle, ScreenLayout } from '../../common/ScreenLayout';
+import { LIST_PROPS, ScreenLayout } from '../../common/ScreenLayout';
 import { CompareFooter } from './components/CompareFooter';
 import { HistoryHeader } from './components/HistoryHeader';
 import { ReportRow } from './components/ReportRow';
 import { SelectableReportRow } from './components/SelectableReportRow';
 import { toggleSelection } from './historyModel';
-
-// Anchoring would scroll a report that Undo restores at the top out of view.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 export default function HistoryScreen(): ReactElement {
   const { t } = useTranslation('history');
@@ -36,11 +33,10 @@ export default function HistoryScreen(): ReactElement {
       }
     >
       <FlashList
+        {...LIST_PROPS}
         data={reports}
         extraData={selectedIds}
         keyExtractor={report => report.id}
-        contentContainerStyle={listContentStyle}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         ListHeaderComponent={HistoryHeader}
         ListEmptyComponent={
           <MessageCard

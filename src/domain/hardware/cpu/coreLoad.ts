@@ -1,4 +1,5 @@
 import type { RawCoreSample } from '../../../probe/schemas/hardware/cpu';
+import { clampNumber } from '../../clampNumber';
 import { getValueOrNull } from '../../facts';
 import { calculateSum } from '../collections';
 import type { CoreLayout } from './cpuLayout';
@@ -11,10 +12,6 @@ export interface CoreInterval {
   durationUs: number;
 }
 
-function clampFraction(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction));
-}
-
 function normalizeFrequency(
   frequencyKhz: number | null,
   minKhz: number | null,
@@ -22,7 +19,7 @@ function normalizeFrequency(
 ): number | null {
   if (frequencyKhz === null || minKhz === null || maxKhz === null) return null;
   if (maxKhz <= minKhz) return null;
-  return clampFraction((frequencyKhz - minKhz) / (maxKhz - minKhz));
+  return clampNumber((frequencyKhz - minKhz) / (maxKhz - minKhz), 0, 1);
 }
 
 function getIdleTimeUs({ idleTimesUs }: RawCoreSample): number | null {
@@ -57,7 +54,7 @@ export function calculateIdleTimeLoad(interval: CoreInterval): number | null {
   // The counter advances only on wake-up, so it is constant both for a core
   // that was never idle and for one that was always idle.
   if (idleDeltaUs === 0) return calculateClockLoad(interval);
-  return clampFraction(1 - idleDeltaUs / interval.durationUs);
+  return clampNumber(1 - idleDeltaUs / interval.durationUs, 0, 1);
 }
 
 /** Parses `time_in_state`: one "kHz ticks" line per frequency. */

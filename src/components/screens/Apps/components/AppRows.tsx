@@ -6,13 +6,10 @@ import {
 } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import type { InstalledApp } from '../../../../domain/apps/installedApp';
-import { listContentStyle } from '../../../common/ScreenLayout';
+import { LIST_PROPS } from '../../../common/ScreenLayout';
 import type { SortOrder } from '../appSorting';
 import type { AppQuery } from '../appsModel';
 import { AppRow } from './AppRow';
-
-// FlashList's default would follow the first row as arriving labels move it.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface AppRowsProps {
   apps: InstalledApp[];
@@ -49,6 +46,7 @@ export function AppRows({
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={listRef}
       testID="app-list"
       data={apps}
@@ -56,9 +54,6 @@ export function AppRows({
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
-      contentContainerStyle={listContentStyle}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
       refreshing={false}
       onRefresh={onRefresh}
     />
