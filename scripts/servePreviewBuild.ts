@@ -1,7 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): Promise<void>;
 }

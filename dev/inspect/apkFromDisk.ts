@@ -21,7 +21,7 @@ import {
   readApkFile,
 } from '../../src/domain/apk/readApkFile';
 
-export interface DiskFile extends ByteSource {
+interface DiskFile extends ByteSource {
   close(): void;
 }
 

@@ -40,7 +40,7 @@ export interface RowBadge {
   icon?: IconName;
 }
 
-export type RowLink = {
+type RowLink = {
   [Name in keyof DetailParams]: undefined extends DetailParams[Name]
     ? { route: Name; params?: DetailParams[Name] }
     : { route: Name; params: DetailParams[Name] };

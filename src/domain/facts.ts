@@ -1,7 +1,7 @@
 /** `timeout` is assigned in TypeScript; Kotlin reports the other three. */
 export type MissingReason = 'absent' | 'denied' | 'error' | 'timeout';
 
-export interface KnownFact<Value> {
+interface KnownFact<Value> {
   value: Value;
 }
 

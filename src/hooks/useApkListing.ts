@@ -3,7 +3,7 @@ import { useEffect, useId, useMemo, useState } from 'react';
 import type { ApkDocument, ApkListing } from '../probe/apk/ApkListing';
 import { useIsScreenActive } from './useIsScreenActive';
 
-export type ListingStatus = 'listing' | 'complete' | 'cancelled' | 'failed';
+type ListingStatus = 'listing' | 'complete' | 'cancelled' | 'failed';
 
 interface ApkListingState {
   status: ListingStatus;

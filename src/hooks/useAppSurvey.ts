@@ -3,7 +3,7 @@ import { type AppSurvey, createAppSurvey } from '../domain/watch/appSurvey';
 import { useIndicators } from './useIndicators';
 import { useProbeQuery } from './useProbeQuery';
 
-export interface AppSurveyState {
+interface AppSurveyState {
   /** `null` until the first read ends. */
   survey: AppSurvey | null;
   /** While `true`, `survey` is that of the previous read. */

@@ -7,7 +7,7 @@ import type { FactJson } from './sourceTypes';
 
 const DEFAULT_TIMEOUT_MS = 4000;
 
-export interface SourceCall<Method extends SourceMethod, Schema> {
+interface SourceCall<Method extends SourceMethod, Schema> {
   method: Method;
   args?: Parameters<FactSource[Method]>;
   schema: Schema;

@@ -1,7 +1,7 @@
 /** A native call's result: one `Fact`, serialized as JSON. */
 export type FactJson = Promise<string>;
 
-export interface EventSubscription {
+interface EventSubscription {
   remove(): void;
 }
 

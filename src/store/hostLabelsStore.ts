@@ -7,7 +7,7 @@ import { createStoreHook, type StoreScope } from './storeScope';
 
 const KEY_PREFIX = 'hostLabel/';
 
-export interface HostLabelsState {
+interface HostLabelsState {
   labels: HostLabel[];
   /** Returns whether the write succeeded. */
   saveLabel(label: Omit<HostLabel, 'updatedAt'>): boolean;

@@ -14,10 +14,9 @@ import { hashSsid } from './ssidHash';
 import { createStoreHook, type StoreScope } from './storeScope';
 
 /** `confirming`: saving would drop the oldest scan, so the user decides. */
-export type SaveStatus =
-  'none' | 'saved' | 'confirming' | 'declined' | 'failed';
+type SaveStatus = 'none' | 'saved' | 'confirming' | 'declined' | 'failed';
 
-export interface NetworkScanState {
+interface NetworkScanState {
   /** The running scan, or the last one since the app started. */
   scan: ScanResult | null;
   /** What `scan` covers. It holds the plain SSID, so it is never stored. */

@@ -17,7 +17,7 @@ import {
 import { createStoreHook, type StoreScope } from './storeScope';
 
 /** A `boolean` result is whether the write succeeded. */
-export interface ReportsState extends ReportListing {
+interface ReportsState extends ReportListing {
   /** Drops `listReportsToDrop(reports)` once the new report is written. */
   saveReport(audit: AuditRun, name: string): boolean;
   renameReport(summary: ReportSummary, name: string): boolean;

@@ -17,7 +17,7 @@ interface ScanListing {
 }
 
 /** A `boolean` result is whether the write succeeded. */
-export interface SavedScansState extends ScanListing {
+interface SavedScansState extends ScanListing {
   /** Drops `listScansToDrop(scans)` once `scan` is written. */
   addScan(scan: ScanResult): boolean;
   /** Writes `scan` and drops nothing, which undoes a deletion. */

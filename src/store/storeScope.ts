@@ -3,7 +3,7 @@ import { Subscription } from 'rxjs';
 import { type StoreApi, useStore } from 'zustand';
 import type { KeyValueStore, Services } from '../services/types';
 
-export type StoreFactory<State> = (scope: StoreScope) => StoreApi<State>;
+type StoreFactory<State> = (scope: StoreScope) => StoreApi<State>;
 
 /** Wraps `storage` so that it cannot be changed once `lifetime` is closed. */
 function createScopedStorage(
@@ -56,7 +56,7 @@ export class StoreScope {
 
 export const StoreScopeContext = createContext<StoreScope | null>(null);
 
-export function useStoreScope(): StoreScope {
+function useStoreScope(): StoreScope {
   const scope = useContext(StoreScopeContext);
   if (scope === null) {
     throw new Error('useStoreScope requires a StoreScopeContext provider.');
@@ -64,7 +64,7 @@ export function useStoreScope(): StoreScope {
   return scope;
 }
 
-export type StoreHook<State> = <Selection>(
+type StoreHook<State> = <Selection>(
   selector: (state: State) => Selection,
 ) => Selection;
 

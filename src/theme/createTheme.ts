@@ -11,7 +11,7 @@ import {
 /** `accent` follows the user's choice. The status tones never change. */
 export type Tone = 'accent' | 'pass' | 'warn' | 'fail' | 'unknown';
 
-export interface ToneColors {
+interface ToneColors {
   fill: string;
   text: string;
   /** Background for `text`. */

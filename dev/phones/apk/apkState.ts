@@ -2,7 +2,7 @@ import type { IncomingFile } from '../../../src/probe/schemas/apk/files';
 import type { PhoneProfile } from '../profiles';
 
 /** Which calls of `getPackageArchiveInfo` return a package. */
-export type ArchiveParserResult = 'never' | 'withoutCertificates' | 'always';
+type ArchiveParserResult = 'never' | 'withoutCertificates' | 'always';
 
 export interface ApkState {
   /** The preview verifies no signature, so the panel chooses the result. */

@@ -1,5 +1,5 @@
 /** Stroked SVG paths on a 24 × 24 grid. */
-export const ICON_GLYPHS = {
+const ICON_GLYPHS = {
   bag: 'M5 8h14l1 12H4zM9 11V7a3 3 0 016 0v4',
   bell: 'M5 17h14l-2-3v-4a5 5 0 00-10 0v4zM10 21h4',
   bolt: 'M13 3L5 14h6l-1 7 9-12h-6z',

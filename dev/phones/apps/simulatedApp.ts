@@ -25,7 +25,7 @@ export interface SimulatedApp extends RawPackage {
   apkBytes: number | null;
 }
 
-export type AppOverrides = Partial<SimulatedApp> & { packageName: string };
+type AppOverrides = Partial<SimulatedApp> & { packageName: string };
 
 export function createInstallSource(
   installer: string | null,
@@ -34,7 +34,7 @@ export function createInstallSource(
   return { installer, initiator: installer, packageSource };
 }
 
-export const PLAY_INSTALL = createInstallSource('com.android.vending', 2);
+const PLAY_INSTALL = createInstallSource('com.android.vending', 2);
 export const FILE_INSTALL = createInstallSource(
   'com.google.android.packageinstaller',
   4,

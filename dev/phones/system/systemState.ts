@@ -10,7 +10,7 @@ import { createProperties, type PropertyValues } from './properties';
 export type PermissionState = 'granted' | 'prompt' | 'denied' | 'blocked';
 
 /** System UI that the app requested, such as a share sheet. */
-export interface ActivityLogEntry {
+interface ActivityLogEntry {
   title: string;
   text: string;
   /** Set when `text` was shared as a file. */

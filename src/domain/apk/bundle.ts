@@ -10,7 +10,7 @@ const ABI_SPLIT_NAME =
   /[.-](arm64_v8a|armeabi_v7a|armeabi|x86_64|x86|riscv64)(_\d)?\.apk$/i;
 const MAX_BASE_CANDIDATE_COUNT = 8;
 
-export interface BundleSplit {
+interface BundleSplit {
   name: string;
   sizeBytes: number;
 }

@@ -26,7 +26,7 @@ export interface DeflatedRange {
   size: number;
 }
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Selects the signers that this API level uses. `null` selects the newest. */
   deviceSdk: number | null;
   /** Inflates a compressed base APK, which is too large for JavaScript. */

@@ -12,7 +12,7 @@ const EARLIEST_INSTALL_TIME_MS = Date.UTC(2009, 0, 3);
 const USER_PARTITION_PREFIX = '/data/app/';
 
 /** The packages that hold each role. `null` means not read. */
-export type RoleIndex = Record<
+type RoleIndex = Record<
   keyof RawPackageRoles | 'adminPackages',
   ReadonlySet<string> | null
 >;

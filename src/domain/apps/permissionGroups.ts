@@ -29,7 +29,7 @@ export interface PermissionGroup {
   grantedCount: number;
 }
 
-export type PermissionDescriptionKey =
+type PermissionDescriptionKey =
   | (typeof DESCRIBED_PERMISSIONS)[number]
   | 'ADD_VOICEMAIL'
   | 'healthData'

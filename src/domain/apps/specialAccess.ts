@@ -22,7 +22,7 @@ export const APP_OP_MODES = {
 
 export type SpecialAccessName = keyof typeof SPECIAL_ACCESS_PERMISSIONS;
 
-export interface SpecialAccess {
+interface SpecialAccess {
   isRequested: boolean;
   /** Requested, and allowed by the app op or, in its default mode, by the grant. */
   isAllowed: boolean;

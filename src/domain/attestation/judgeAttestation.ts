@@ -68,7 +68,7 @@ export interface AttestationFailure {
 
 export type AttestationResult = AttestationJudgement | AttestationFailure;
 
-export interface AttestationFacts {
+interface AttestationFacts {
   attestation: Fact<KeyAttestation>;
   challenge: Uint8Array;
   system: BootClaims;

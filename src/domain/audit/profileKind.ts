@@ -5,7 +5,7 @@ import type {
 import { type Fact, getValueOrNull, isKnown } from '../facts';
 
 /** `personal` is a clone profile, Private Space or a vendor's equivalent. */
-export type ProfileKind = 'work' | 'personal' | 'unidentified';
+type ProfileKind = 'work' | 'personal' | 'unidentified';
 
 const SYSTEM_USER_ID = 0;
 // Clone profiles arrived in API 31; until then Android had only work profiles.

@@ -1,6 +1,6 @@
 import { clampNumber } from '../clampNumber';
 
-export type SignalStrength = 'strong' | 'medium' | 'weak';
+type SignalStrength = 'strong' | 'medium' | 'weak';
 
 const MIN_VALID_RSSI_DBM = -126;
 const MAX_VALID_RSSI_DBM = 20;

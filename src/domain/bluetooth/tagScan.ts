@@ -1,6 +1,6 @@
 import type { Detection } from './detections';
 
-export type TagScanStatus =
+type TagScanStatus =
   'pending' | 'throttled' | 'scanning' | 'completed' | 'stopped' | 'failed';
 
 export interface TagScan {

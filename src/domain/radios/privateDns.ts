@@ -2,7 +2,7 @@ import type { WifiFacts } from '../../probe/schemas/radios/wifi';
 import { getValueOrNull, isKnown } from '../facts';
 
 /** `offOrAutomatic`: the setting is unreadable and lookups are unencrypted. */
-export type PrivateDnsMode =
+type PrivateDnsMode =
   'unsupported' | 'off' | 'automatic' | 'offOrAutomatic' | 'hostname';
 
 export interface PrivateDns {

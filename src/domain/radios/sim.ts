@@ -2,7 +2,7 @@ import type { TelephonyFacts } from '../../probe/schemas/radios/telephony';
 import { DENIED, type Denied, getValueOrNull, isKnown } from '../facts';
 import { deriveSubscription, type Subscription } from './subscription';
 
-export type SimState =
+type SimState =
   | 'absent'
   | 'pinRequired'
   | 'pukRequired'

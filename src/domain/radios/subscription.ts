@@ -10,7 +10,7 @@ interface Operator {
   country: string | null;
 }
 
-export type SignalLevel = 0 | 1 | 2 | 3 | 4;
+type SignalLevel = 0 | 1 | 2 | 3 | 4;
 
 export interface Subscription {
   /** The operator that issued the SIM. */

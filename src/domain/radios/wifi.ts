@@ -22,7 +22,7 @@ interface WifiIdentity {
   locationRestriction: LocationRestriction | null;
 }
 
-export interface WifiRadio {
+interface WifiRadio {
   frequencyMHz: number | null;
   channel: WifiChannel | null;
   standard: string | null;

@@ -23,7 +23,7 @@ export interface ApkDocument {
   parentNames?: string[];
 }
 
-export interface ListingPage {
+interface ListingPage {
   documents: ApkDocument[];
   /** Counts the subdirectories that could not be read. */
   skippedDirectoryCount: number;

@@ -23,7 +23,7 @@ const CONCURRENT_PAGE_COUNT = 2;
 const MAX_CONSECUTIVE_TIMEOUTS = 2;
 
 /** One kind of slow fact, and the fields of an app that it fills. */
-export interface PageKind<Page> {
+interface PageKind<Page> {
   method: 'readPackageLabels' | 'readPackageDetails' | 'readPackageSizes';
   schema: z.ZodType<Page>;
   createFields(app: ListedApp, page: Fact<Page>): Partial<InstalledApp>;

@@ -6,7 +6,7 @@ import {
 import { createElement } from '../../support/apk/xmlBuilder';
 import type { Preview } from '../support/Preview';
 
-export const CHAT_PACKAGE = 'com.example.bubblechat';
+const CHAT_PACKAGE = 'com.example.bubblechat';
 
 export const CHAT_UPDATE: ApkSpec = {
   manifest: { package: CHAT_PACKAGE },

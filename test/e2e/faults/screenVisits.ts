@@ -10,7 +10,7 @@ import { openNetworkScan } from '../support/networkScan';
 import type { Preview } from '../support/Preview';
 import { openWhoCanWatch } from '../watch/watchSteps';
 
-export interface ScreenVisit {
+interface ScreenVisit {
   name: string;
   /** Starts on a tab, and ends once the screen has begun its work. */
   open(preview: Preview): Promise<unknown>;

@@ -27,7 +27,7 @@ export function bootApp() {
 }
 
 /** Each step commits the previous one's updates: a lazy screen, then its data. */
-export async function advanceTime() {
+async function advanceTime() {
   for (let stepIndex = 0; stepIndex < TIME_STEP_COUNT; stepIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(TIME_STEP_MS));
   }

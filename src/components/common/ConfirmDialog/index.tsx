@@ -14,7 +14,7 @@ import { Typography } from '../Typography';
 import { WrapRow } from '../WrapRow';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
-export interface ConfirmDialogProps {
+interface ConfirmDialogProps {
   title: string;
   message?: string;
   children?: ReactNode;

@@ -13,7 +13,7 @@ import {
 const MARKER_RADIUS = 4;
 const AREA_OPACITY = 0.16;
 
-export interface ChartSeries {
+interface ChartSeries {
   color: string;
   points: readonly ChartPoint[];
 }

@@ -6,7 +6,7 @@ export interface ChartPoint {
 
 export type Range = readonly [minimum: number, maximum: number];
 
-export interface ChartFrame {
+interface ChartFrame {
   width: number;
   height: number;
   /** Margin that keeps strokes and markers inside the drawing. */
@@ -15,7 +15,7 @@ export interface ChartFrame {
   yRange: Range;
 }
 
-export interface Pixel {
+interface Pixel {
   x: number;
   y: number;
 }

@@ -6,7 +6,7 @@ import type { SignerMatch } from '../../../domain/apk/install/signerMatch';
 import type { VerificationState } from '../../../hooks/useApkFile';
 import type { Tone } from '../../../theme';
 
-export interface ImpactFinding {
+interface ImpactFinding {
   id:
     | InstallBlocker
     | Exclude<SignerMatch, 'unknown'>

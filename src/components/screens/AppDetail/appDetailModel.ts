@@ -46,7 +46,7 @@ export interface DetailSection {
   rows: ValueRowProps[];
 }
 
-export type DetailSections = Record<
+type DetailSections = Record<
   'package' | 'installation' | 'storage' | 'components' | 'signing' | 'flags',
   DetailSection
 >;

@@ -4,7 +4,7 @@ import { sortEntries, type SortOrder } from './appSorting';
 
 export const APP_SCOPES = ['all', 'user', 'system'] as const;
 
-export type AppScope = (typeof APP_SCOPES)[number];
+type AppScope = (typeof APP_SCOPES)[number];
 
 export interface AppFilter {
   id: string;
@@ -22,7 +22,7 @@ export interface AppQuery {
 
 export const EMPTY_QUERY: AppQuery = { text: '', scope: 'all', filterIds: [] };
 
-export interface IndexEntry {
+interface IndexEntry {
   app: InstalledApp;
   normalizedLabel: string;
   searchText: string;

@@ -2,7 +2,7 @@ import type { ReportSummary } from '../../../domain/audit/auditReport';
 import { countReadChecks } from '../../../domain/audit/auditSummary';
 import type { ChartPoint } from '../../common/LineChart/lineChartModel';
 
-export interface ComparedReportIds {
+interface ComparedReportIds {
   olderId: string;
   newerId: string;
 }

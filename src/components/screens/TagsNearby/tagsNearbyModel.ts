@@ -9,7 +9,7 @@ import {
 } from '../../../domain/bluetooth/trackerKinds';
 import type { Tone } from '../../../theme';
 
-export interface ScanSummary {
+interface ScanSummary {
   headline:
     | 'separatedTags'
     | 'separatedAccessories'

@@ -25,7 +25,7 @@ export interface InstallTarget {
   installedApp: Fact<InstalledApp | null>;
 }
 
-export type VersionChange =
+type VersionChange =
   'newApp' | 'update' | 'sameVersion' | 'downgrade' | 'unknown';
 
 export type InstallBlocker =

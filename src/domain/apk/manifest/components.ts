@@ -14,7 +14,7 @@ export const SPECIAL_ROLES = [
 ] as const;
 
 export type ComponentKind = (typeof COMPONENT_KINDS)[number];
-export type SpecialRole = (typeof SPECIAL_ROLES)[number];
+type SpecialRole = (typeof SPECIAL_ROLES)[number];
 
 export interface ApkComponent {
   kind: ComponentKind;

@@ -13,7 +13,7 @@ const PREVIEW_API_LEVEL = 10_000;
 /** An API level, or the codename of a preview release. */
 export type SdkVersion = number | string;
 
-export interface PermissionRequest {
+interface PermissionRequest {
   name: string;
   maxSdk: number | null;
 }

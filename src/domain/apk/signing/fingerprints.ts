@@ -1,7 +1,6 @@
 import type { ApkSigning } from './apkSigning';
 
-export type FingerprintMatch =
-  'empty' | 'invalid' | 'signer' | 'earlierKey' | 'none';
+type FingerprintMatch = 'empty' | 'invalid' | 'signer' | 'earlierKey' | 'none';
 
 // Such as "SHA256:", "(SHA-256):", "SHA-256 digest:" or assetlinks.json's key.
 const LABELED_FINGERPRINT =

@@ -1,6 +1,6 @@
 import type { Finding } from './finding';
 
-export interface FindingChange {
+interface FindingChange {
   before: Finding;
   after: Finding;
 }

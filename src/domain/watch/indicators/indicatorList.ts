@@ -45,7 +45,7 @@ export interface IndicatorFileError {
 export type IndicatorParseResult =
   ParsedIndicators | { error: IndicatorFileError };
 
-export interface IndicatorCounts {
+interface IndicatorCounts {
   entryCount: number;
   packageCount: number;
   certificateCount: number;

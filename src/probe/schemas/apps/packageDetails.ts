@@ -82,6 +82,6 @@ export type RawInstallSource = z.infer<typeof installSourceSchema>;
 export type RawSigning = z.infer<typeof signingSchema>;
 export type RawPackageDetails = z.infer<typeof packageDetailsSchema>;
 export type RawPackageSize = z.infer<typeof packageSizeSchema>;
-export type RawDetailsPage = z.infer<typeof detailsPageSchema>;
+type RawDetailsPage = z.infer<typeof detailsPageSchema>;
 export type ProtectionLevels = RawDetailsPage['protectionLevels'];
 export type ComponentCounts = z.infer<typeof componentCountsSchema>;

@@ -17,11 +17,11 @@ export interface Fault {
   cause: FaultKind | JsonMutation;
 }
 
-export interface ScenarioContext extends Services {
+interface ScenarioContext extends Services {
   phone: SimulatedPhone;
 }
 
-export interface ScenarioResult {
+interface ScenarioResult {
   /** What the screen would show, share or draw. */
   content: unknown;
   /** The names of the results that tell the user that all is well. */
