@@ -249,7 +249,7 @@ export const watch: Translation<typeof english> = {
   findingsLabel: 'Más allá de la puntuación',
   findingsNote: 'Estos hallazgos no cambian la puntuación.',
   toolsLabel: 'Mira más a fondo',
-  tagsDescription: 'AirTags y rastreadores similares cerca de ti',
+  tagsDescription: 'AirTags y similares cerca de ti',
   listIsNewer:
     'Se añadió una lista de software espía después de esta auditoría. Repite la auditoría para usarla.',
   findings: {

@@ -247,7 +247,7 @@ export const watch: Translation<typeof english> = {
   findingsLabel: 'Além da nota',
   findingsNote: 'Estes resultados não mudam a nota.',
   toolsLabel: 'Veja mais a fundo',
-  tagsDescription: 'AirTags e rastreadores parecidos perto de você',
+  tagsDescription: 'AirTags e similares perto de você',
   listIsNewer:
     'Uma lista de apps espiões foi adicionada depois desta auditoria. Repita a auditoria para usá-la.',
   findings: {

@@ -8,15 +8,16 @@ import { useSystemActions } from '../../../../hooks/useSystemActions';
 import { useUsageAccess } from '../../../../hooks/useUsageAccess';
 import type { FoundApp } from '../../../../probe/apps/appLookup';
 import { CapsuleButton } from '../../../common/CapsuleButton';
+import { FlaggedApps } from '../../../common/FlaggedApps';
 import { Notice } from '../../../common/Notice';
 import { PermissionGroups } from '../../../common/PermissionGroups';
 import { WrapRow } from '../../../common/WrapRow';
 import { formatAccessLines } from '../accessReport';
 import { createDetailSections } from '../appDetailModel';
 import { createAppReport } from '../appReport';
-import { AccessSection } from './AccessSection';
 import { AppHero } from './AppHero';
 import { CustomRunRow } from './CustomRunRow';
+import { PowersRow } from './PowersRow';
 import { RowSection } from './RowSection';
 import { TraitSection } from './TraitSection';
 
@@ -47,7 +48,7 @@ export function AppContent({ foundApp }: { foundApp: FoundApp }): ReactElement {
   return (
     <>
       <AppHero app={app} />
-      {surveyedApp !== null && <AccessSection surveyedApp={surveyedApp} />}
+      {surveyedApp?.flag && <FlaggedApps apps={[surveyedApp.flag]} />}
       <WrapRow>
         <CapsuleButton
           icon="gear"
@@ -63,6 +64,7 @@ export function AppContent({ foundApp }: { foundApp: FoundApp }): ReactElement {
           onPress={shareReport}
         />
       </WrapRow>
+      {surveyedApp?.flag === null && <PowersRow surveyedApp={surveyedApp} />}
       <TraitSection app={app} />
       <RowSection section={sections.installation} />
       <RowSection section={sections.storage}>

@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { SurveyedApp } from '../../../../domain/watch/appSurvey';
 import { listPowers } from '../../../../domain/watch/powers';
 import { useStackNavigation } from '../../../../routes/navigationHooks';
-import { FlaggedApps } from '../../../common/FlaggedApps';
 import { ListCard } from '../../../common/ListCard';
 import { ListRow } from '../../../common/ListRow';
 
 /** The app's powers. Some, such as accessibility, are not in its permission list. */
-export function AccessSection({
-  surveyedApp: { app, flag, grants },
+export function PowersRow({
+  surveyedApp: { app, grants },
 }: {
   surveyedApp: SurveyedApp;
 }): ReactElement | null {
   const { t } = useTranslation('watch');
   const navigation = useStackNavigation();
-  if (flag !== null) return <FlaggedApps apps={[flag]} />;
   if (grants.length === 0) return null;
   return (
     <ListCard>
