@@ -10,7 +10,7 @@ export const radios = {
     },
     noSim: {
       title: 'No SIM',
-      message: 'This device has a mobile modem, but no SIM or eSIM is active.',
+      message: 'This phone has a mobile modem, but no SIM or eSIM is active.',
     },
     noModem: {
       title: 'No modem',
@@ -186,7 +186,7 @@ export const radios = {
     },
     restrictions: {
       noLowEnergy:
-        'This device has no Bluetooth Low Energy, so it cannot detect tags.',
+        'This phone has no Bluetooth Low Energy, so it cannot detect tags.',
       scanDenied:
         'Android allows this scan only with the Nearby devices and precise Location permissions. Sonda does not read your position.',
       locationDenied:

@@ -303,7 +303,7 @@ export const apk: Translation<typeof english> = {
   run: {
     title: 'Ejecución personalizada',
     description: 'Abre la pantalla que elijas de una app instalada',
-    searchApps: 'Buscar por nombre o paquete',
+    searchApps: 'Buscar nombre o paquete',
     searchActivities: 'Buscar pantallas',
     chooseApp: 'Elige una app',
     chooseActivity: 'Elige una pantalla',

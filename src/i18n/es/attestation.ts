@@ -16,9 +16,9 @@ export const attestation: Translation<typeof english> = {
   askAgain: 'Volver a preguntar',
   verdicts: {
     verified: {
-      headline: 'El hardware confirma el bootloader bloqueado',
+      headline: 'El hardware confirma el gestor de arranque bloqueado',
       explanation:
-        'El bootloader está bloqueado y el teléfono arrancó con software firmado por su fabricante. Esto no dice nada de las apps instaladas.',
+        'El gestor de arranque está bloqueado y el teléfono arrancó con software firmado por su fabricante. Esto no dice nada de las apps instaladas.',
     },
     customKey: {
       headline: 'Bloqueado con una clave propia',
@@ -31,7 +31,7 @@ export const attestation: Translation<typeof english> = {
         'No coinciden en cómo arrancó este teléfono. Las herramientas que ocultan el root tienen este efecto, así que considera que el sistema está modificado.',
     },
     unlocked: {
-      headline: 'El bootloader no está bloqueado',
+      headline: 'El gestor de arranque no está bloqueado',
       explanation:
         'El hardware dice que cualquier software puede arrancar este teléfono, así que el sistema puede estar modificado.',
     },
@@ -48,7 +48,7 @@ export const attestation: Translation<typeof english> = {
     noBootState: {
       headline: 'El hardware no dice cómo arrancó el teléfono',
       explanation:
-        'Su respuesta está bien firmada, pero no incluye nada sobre el bootloader.',
+        'Su respuesta está bien firmada, pero no incluye nada sobre el gestor de arranque.',
     },
     software: {
       headline: 'Esta respuesta no prueba nada',
@@ -88,7 +88,7 @@ export const attestation: Translation<typeof english> = {
   },
   comparisonTitle: 'Comparación',
   claims: {
-    isLocked: 'Bootloader',
+    isLocked: 'Gestor de arranque',
     bootState: 'Sistema al arrancar',
     patchMonth: 'Parche de seguridad',
   },

@@ -130,7 +130,7 @@ export const hardware: Translation<typeof english> = {
     kernel: 'Kernel',
     architecture: 'Arquitectura',
     baseband: 'Banda base',
-    bootloader: 'Versión del bootloader',
+    bootloader: 'Versión del gestor de arranque',
     security: 'Seguridad y depuración',
     selinuxMode: {
       enforcing: 'Estricto (enforcing)',

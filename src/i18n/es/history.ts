@@ -33,7 +33,7 @@ export const history: Translation<typeof english> = {
     title: 'No se pueden leer las pruebas de un informe',
     message:
       'Sus datos están dañados o son de una versión más nueva de Sonda. No afecta a tus otros informes.',
-    action: 'Regresar',
+    action: 'Volver',
   },
   unreadable: {
     notice_one: '{{count}} informe guardado no se puede leer y no aparece.',

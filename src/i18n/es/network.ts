@@ -161,9 +161,9 @@ export const network: Translation<typeof english> = {
     emptyAction: 'Ir al escaneo',
     notSaved: 'Este escaneo no está guardado.',
     save: 'Guardar escaneo',
-    limitTitle: '¿Sustituir el escaneo más antiguo?',
+    limitTitle: '¿Reemplazar el escaneo más antiguo?',
     limitMessage:
       'Sonda conserva {{maxCount}} escaneos. Al guardar este se elimina el del {{dates}}.',
-    limitConfirm: 'Sustituir',
+    limitConfirm: 'Reemplazar',
   },
 };

@@ -14,7 +14,7 @@ export const radios: Translation<typeof english> = {
     noSim: {
       title: 'Sin SIM',
       message:
-        'Este dispositivo tiene módem móvil, pero no hay ninguna SIM ni eSIM activa.',
+        'Este teléfono tiene módem móvil, pero no hay ninguna SIM ni eSIM activa.',
     },
     noModem: {
       title: 'Sin módem',
@@ -167,16 +167,16 @@ export const radios: Translation<typeof english> = {
     title: 'Etiquetas cercanas',
     coverage:
       'Sonda reconoce Find My, SmartTag, Tile, Chipolo, Pebblebee y Find Hub.',
-    progress: 'Progreso de la búsqueda',
+    progress: 'Progreso del escaneo',
     stop: 'Detener',
-    scanAgain: 'Buscar de nuevo',
+    scanAgain: 'Escanear de nuevo',
     statuses: {
-      pending: 'Búsqueda sin iniciar',
+      pending: 'Escaneo sin iniciar',
       throttled: 'Esperando a Android',
-      scanning: 'Buscando',
-      completed: 'Búsqueda terminada',
-      stopped: 'Búsqueda interrumpida',
-      failed: 'La búsqueda falló',
+      scanning: 'Escaneando',
+      completed: 'Escaneo terminado',
+      stopped: 'Escaneo interrumpido',
+      failed: 'El escaneo falló',
     },
     headlines: {
       separatedTags_one: '{{count}} etiqueta lejos de su dueño',
@@ -193,9 +193,9 @@ export const radios: Translation<typeof english> = {
     },
     restrictions: {
       noLowEnergy:
-        'Este dispositivo no tiene Bluetooth de bajo consumo, así que no puede detectar etiquetas.',
+        'Este teléfono no tiene Bluetooth de bajo consumo, así que no puede detectar etiquetas.',
       scanDenied:
-        'Android solo permite esta búsqueda con los permisos Dispositivos cercanos y Ubicación precisa. Sonda no lee tu posición.',
+        'Android solo permite este escaneo con los permisos Dispositivos cercanos y Ubicación precisa. Sonda no lee tu posición.',
       locationDenied:
         'Android solo muestra las etiquetas cercanas con el permiso Ubicación. Sonda no lee tu posición.',
       approximateOnly:
@@ -205,15 +205,15 @@ export const radios: Translation<typeof english> = {
       bluetoothOff: 'Activa el Bluetooth para buscar etiquetas.',
     },
     throttled:
-      'Android permite cinco búsquedas cada 30 segundos. Esta empezará sola en medio minuto como máximo.',
+      'Android permite cinco escaneos cada 30 segundos. Este empezará por sí solo en medio minuto como máximo.',
     failed:
-      'Android rechazó o terminó la búsqueda. Desactiva y activa el Bluetooth y vuelve a intentarlo.',
+      'Android rechazó o terminó el escaneo. Desactiva y activa el Bluetooth e inténtalo de nuevo.',
     noAdvertisements:
-      'No se detectó ningún dispositivo Bluetooth, así que puede que la búsqueda no haya funcionado. Vuelve a intentarlo.',
+      'No se detectó ningún dispositivo Bluetooth, así que puede que el escaneo no haya funcionado. Inténtalo de nuevo.',
     separatedAdvice:
-      'Algo que está lejos de su dueño puede estar perdido, ser prestado o ser de un vecino. Busca de nuevo en otro lugar: si también aparece allí, puede que viaje contigo.',
+      'Algo que está lejos de su dueño puede estar perdido, ser prestado o ser de un vecino. Escanea de nuevo en otro lugar: si también aparece allí, puede que viaje contigo.',
     listFull:
-      'Solo se muestran {{limit}} dispositivos, primero las etiquetas. Busca de nuevo en un lugar con menos gente.',
+      'Solo se muestran {{limit}} dispositivos, primero las etiquetas. Escanea de nuevo en un lugar con menos gente.',
     groups: {
       tag: {
         title: 'Etiquetas',
@@ -249,12 +249,12 @@ export const radios: Translation<typeof english> = {
       weak: 'Señal débil',
     },
     signalUnavailable: 'Intensidad de la señal no disponible',
-    limitsTitle: 'Lo que una búsqueda no revela',
+    limitsTitle: 'Lo que un escaneo no revela',
     limits: {
       following: {
         title: 'Si una etiqueta te sigue',
         description:
-          'Sonda solo busca con esta pantalla abierta y no guarda los resultados.',
+          'Sonda solo escanea con esta pantalla abierta y no guarda los resultados.',
       },
       owner: {
         title: 'De quién es una etiqueta',
@@ -286,6 +286,6 @@ export const radios: Translation<typeof english> = {
     reportedState: 'Indica',
     address: 'Dirección',
     addressNote:
-      'La mayoría de las etiquetas cambian de dirección cada 15 minutos a 24 horas. Si la señal no vuelve, regresa y busca de nuevo.',
+      'La mayoría de las etiquetas cambian de dirección cada 15 minutos a 24 horas. Si la señal no vuelve, regresa y escanea de nuevo.',
   },
 };

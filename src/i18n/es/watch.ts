@@ -92,7 +92,7 @@ export const watch: Translation<typeof english> = {
     allFiles: 'Acceso a todos los archivos',
     legacyStorage: 'Permiso de almacenamiento',
     installApps: 'Instalar apps desconocidas',
-    usageAccess: 'Acceso a datos de uso',
+    usageAccess: 'Acceso de uso',
   },
   holders: {
     userApps: 'Apps instaladas',
@@ -293,7 +293,7 @@ export const watch: Translation<typeof english> = {
       explanation:
         'Un proxy ve con qué sitios se comunica el teléfono. Las redes de trabajo y de escuelas suelen usar uno. Sonda solo ve el proxy de la red actual.',
       advice:
-        'Mira el proxy en las opciones avanzadas de tu red wifi y pregunta quién lo gestiona. Con datos móviles, suele ser el del operador.',
+        'Mira el proxy en las opciones avanzadas de tu red Wi-Fi y pregunta quién lo gestiona. Con datos móviles, suele ser el del operador.',
     },
     vpn: {
       title: 'VPN',

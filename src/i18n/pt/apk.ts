@@ -302,7 +302,7 @@ export const apk: Translation<typeof english> = {
   run: {
     title: 'Execução personalizada',
     description: 'Abra a tela que você escolher de um app instalado',
-    searchApps: 'Buscar por nome ou pacote',
+    searchApps: 'Buscar nome ou pacote',
     searchActivities: 'Buscar telas',
     chooseApp: 'Escolha um app',
     chooseActivity: 'Escolha uma tela',

@@ -81,7 +81,7 @@ export const apps: Translation<typeof english> = {
   },
   trait: {
     admin: {
-      title: 'Administrador do aparelho',
+      title: 'Administrador do dispositivo',
       message: 'Pode ser capaz de bloquear ou apagar este celular.',
     },
     overlay: {
@@ -147,7 +147,7 @@ export const apps: Translation<typeof english> = {
       'Este app é anterior ao Android 6, então as permissões constam como concedidas mesmo que você as tenha desativado.',
   },
   flag: {
-    admin: 'Administrador do aparelho',
+    admin: 'Administrador do dispositivo',
     overlay: 'Aparece sobre outros apps',
     hidden: 'Oculto',
     enabled: 'Ativado',

@@ -143,7 +143,7 @@ export const audit: Translation<typeof english> = {
       explanation:
         'O root permite que um app ignore as proteções do Android. Esta verificação é heurística: procura um programa “su”, um sistema gravável, chaves de teste e gerenciadores de root. O root pode ser ocultado, e um sinal não é prova.',
       findingAdvice:
-        'Se não foi você quem fez o root, troque suas senhas em outro aparelho e peça para reinstalar o software do fabricante.',
+        'Se não foi você quem fez o root, troque suas senhas em outro dispositivo e peça para reinstalar o software do fabricante.',
       unknownAdvice:
         'Repita a auditoria e veja a verificação do bootloader: o root costuma exigir que ele esteja desbloqueado.',
     },

@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const common: Translation<typeof english> = {
   tabs: {
     Dashboard: 'Painel',
-    Device: 'Aparelho',
+    Device: 'Dispositivo',
     Apps: 'Apps',
     Security: 'Segurança',
     Settings: 'Ajustes',

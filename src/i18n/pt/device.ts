@@ -28,7 +28,7 @@ export const device: Translation<typeof english> = {
       'Nome da rede Wi-Fi, endereços, operadora e dispositivos Bluetooth',
   },
   report: {
-    title: 'Relatório do aparelho',
+    title: 'Relatório do dispositivo',
     heading: 'Lido pelo Sonda em {{date}}',
     omitted_one: '({{count}} linha com dados de identificação omitida)',
     omitted_other: '({{count}} linhas com dados de identificação omitidas)',

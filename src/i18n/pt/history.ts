@@ -33,7 +33,7 @@ export const history: Translation<typeof english> = {
     title: 'Não é possível ler as verificações de um relatório',
     message:
       'Os dados estão danificados ou vêm de uma versão mais nova do Sonda. Seus outros relatórios não foram afetados.',
-    action: 'Retornar',
+    action: 'Voltar à tela anterior',
   },
   unreadable: {
     notice_one: '{{count}} relatório salvo não pode ser lido e não aparece.',

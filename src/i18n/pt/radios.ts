@@ -14,7 +14,7 @@ export const radios: Translation<typeof english> = {
     noSim: {
       title: 'Sem SIM',
       message:
-        'Este dispositivo tem modem móvel, mas nenhum SIM ou eSIM está ativo.',
+        'Este celular tem modem móvel, mas nenhum SIM ou eSIM está ativo.',
     },
     noModem: {
       title: 'Sem modem',
@@ -167,16 +167,16 @@ export const radios: Translation<typeof english> = {
     title: 'Tags por perto',
     coverage:
       'O Sonda reconhece Find My, SmartTag, Tile, Chipolo, Pebblebee e Find Hub.',
-    progress: 'Progresso da busca',
+    progress: 'Progresso da varredura',
     stop: 'Parar',
-    scanAgain: 'Procurar de novo',
+    scanAgain: 'Repetir varredura',
     statuses: {
-      pending: 'Busca não iniciada',
+      pending: 'Varredura não iniciada',
       throttled: 'Aguardando o Android',
-      scanning: 'Procurando',
-      completed: 'Busca concluída',
-      stopped: 'Busca interrompida',
-      failed: 'A busca falhou',
+      scanning: 'Varredura em andamento',
+      completed: 'Varredura concluída',
+      stopped: 'Varredura interrompida',
+      failed: 'A varredura falhou',
     },
     headlines: {
       separatedTags_one: '{{count}} tag longe do dono',
@@ -193,9 +193,9 @@ export const radios: Translation<typeof english> = {
     },
     restrictions: {
       noLowEnergy:
-        'Este dispositivo não tem Bluetooth de baixo consumo, por isso não pode detectar tags.',
+        'Este celular não tem Bluetooth de baixo consumo, por isso não pode detectar tags.',
       scanDenied:
-        'O Android só permite esta busca com as permissões Dispositivos por perto e Localização exata. O Sonda não lê a sua posição.',
+        'O Android só permite esta varredura com as permissões Dispositivos por perto e Localização exata. O Sonda não lê a sua posição.',
       locationDenied:
         'O Android só mostra as tags por perto com a permissão Localização. O Sonda não lê a sua posição.',
       approximateOnly:
@@ -205,15 +205,15 @@ export const radios: Translation<typeof english> = {
       bluetoothOff: 'Ative o Bluetooth para procurar tags.',
     },
     throttled:
-      'O Android permite cinco buscas a cada 30 segundos. Esta começa sozinha em até meio minuto.',
+      'O Android permite cinco varreduras a cada 30 segundos. Esta começa sozinha em até meio minuto.',
     failed:
-      'O Android recusou ou encerrou a busca. Desative e ative o Bluetooth e tente de novo.',
+      'O Android recusou ou encerrou a varredura. Desative e ative o Bluetooth e tente de novo.',
     noAdvertisements:
-      'Nenhum dispositivo Bluetooth foi detectado, então a busca pode não ter funcionado. Tente de novo.',
+      'Nenhum dispositivo Bluetooth foi detectado, então a varredura pode não ter funcionado. Tente de novo.',
     separatedAdvice:
-      'Algo longe do dono pode estar perdido, ser emprestado ou ser de um vizinho. Procure de novo em outro lugar: se aparecer lá também, pode estar indo com você.',
+      'Algo longe do dono pode estar perdido, ser emprestado ou ser de um vizinho. Repita a varredura em outro lugar: se aparecer lá também, pode estar indo com você.',
     listFull:
-      'Só {{limit}} dispositivos são listados, as tags primeiro. Procure de novo em um lugar com menos gente.',
+      'Só {{limit}} dispositivos são listados, as tags primeiro. Repita a varredura em um lugar com menos gente.',
     groups: {
       tag: {
         title: 'Tags',
@@ -249,12 +249,12 @@ export const radios: Translation<typeof english> = {
       weak: 'Sinal fraco',
     },
     signalUnavailable: 'Intensidade do sinal indisponível',
-    limitsTitle: 'O que uma busca não revela',
+    limitsTitle: 'O que uma varredura não revela',
     limits: {
       following: {
         title: 'Se uma tag segue você',
         description:
-          'O Sonda só procura com esta tela aberta e não salva os resultados.',
+          'O Sonda só faz a varredura com esta tela aberta e não salva os resultados.',
       },
       owner: {
         title: 'De quem é uma tag',
@@ -286,6 +286,6 @@ export const radios: Translation<typeof english> = {
     reportedState: 'Informa',
     address: 'Endereço',
     addressNote:
-      'A maioria das tags muda de endereço em intervalos de 15 minutos a 24 horas. Se o sinal não voltar, retorne e procure de novo.',
+      'A maioria das tags muda de endereço em intervalos de 15 minutos a 24 horas. Se o sinal não voltar, retorne e repita a varredura.',
   },
 };

@@ -24,7 +24,7 @@ export const settings: Translation<typeof english> = {
   refresh: 'Atualizar a cada',
   seconds: '{{count}} s',
   cards: {
-    security: 'Pontuação de segurança',
+    security: 'Nota de segurança',
     cpu: 'Uso da CPU',
     ram: 'RAM',
     storage: 'Armazenamento',
@@ -46,7 +46,7 @@ export const settings: Translation<typeof english> = {
     description:
       'Um arquivo para um programador reproduzir um resultado errado',
     contents:
-      'O arquivo contém o que o Android informou ao Sonda sobre este celular: modelo, versão do sistema, hardware, conexões e ajustes de segurança. Você escolhe quem o recebe.',
+      'O arquivo contém o que o Android informou ao Sonda sobre este celular: modelo, versão do sistema, hardware, conexões e configurações de segurança. Você escolhe quem o recebe.',
     omissions:
       'Ele não contém números de série, endereços nem contas, nem nomes de redes, operadoras ou dispositivos pareados.',
     includeApps: 'Incluir a lista de apps',

@@ -128,7 +128,7 @@ export const watch: Translation<typeof english> = {
   removal: {
     title: 'Antes de mudar qualquer coisa',
     message:
-      'Remover um app ou desativar o acesso dele pode alertar quem o instalou e destruir provas. Se isso puder colocar você em risco, fale antes, de outro aparelho, com um serviço de apoio a vítimas de violência ou com alguém de confiança.',
+      'Remover um app ou desativar o acesso dele pode alertar quem o instalou e destruir provas. Se isso puder colocar você em risco, fale antes, de outro dispositivo, com um serviço de apoio a vítimas de violência ou com alguém de confiança.',
   },
   access: {
     title: 'Acesso do app',
@@ -143,7 +143,7 @@ export const watch: Translation<typeof english> = {
     detailsDescription: 'Origem, assinatura e todas as permissões',
     removedTitle: 'Este app não está instalado',
     removedMessage:
-      'Se ele vigiava você, troque suas senhas em outro aparelho.',
+      'Se ele vigiava você, troque suas senhas em outro dispositivo.',
     unreadTitle: 'Não foi possível ler este app',
   },
   limits: {
@@ -151,7 +151,7 @@ export const watch: Translation<typeof english> = {
     accounts: {
       title: 'Contas em comum',
       advice:
-        'Quem sabe sua senha do Google ou do e-mail pode ver suas mensagens, fotos e backups. Confira os aparelhos conectados a cada conta.',
+        'Quem sabe sua senha do Google ou do e-mail pode ver suas mensagens, fotos e backups. Confira os dispositivos conectados a cada conta.',
     },
     locationSharing: {
       title: 'Localização compartilhada',
@@ -159,9 +159,9 @@ export const watch: Translation<typeof english> = {
         'Mapas, apps de família e localizadores podem compartilhar onde você está. Confira dentro de cada um.',
     },
     linkedDevices: {
-      title: 'Conversas em outros aparelhos',
+      title: 'Conversas em outros dispositivos',
       advice:
-        'WhatsApp, Signal e Telegram podem estar abertos no aparelho de outra pessoa. Procure “Dispositivos conectados” ou “Dispositivos” em cada um.',
+        'WhatsApp, Signal e Telegram podem estar abertos no dispositivo de outra pessoa. Procure “Dispositivos conectados” ou “Dispositivos” em cada um.',
     },
     profiles: {
       title: 'Outros perfis',
@@ -177,7 +177,7 @@ export const watch: Translation<typeof english> = {
       'Sem a lista, o Sonda não reconhece os apps espiões conhecidos. O Sonda não baixa nada, então você adiciona a lista como arquivo.',
     instructionsLabel: 'Como obter a lista',
     instructions:
-      'Baixe o arquivo original ioc.yaml no endereço abaixo e importe-o aqui. Se este celular pode estar sendo vigiado, baixe em outro aparelho e copie para cá.',
+      'Baixe o arquivo original ioc.yaml no endereço abaixo e importe-o aqui. Se este celular pode estar sendo vigiado, baixe em outro dispositivo e copie para cá.',
     address: 'Endereço',
     import: 'Importar lista',
     imported_one: '{{count}} entrada importada',
