@@ -219,6 +219,13 @@ describe('an open dialog', () => {
   });
 });
 
+test('dragging the app list dismisses the keyboard', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await openTab('Apps');
+  fireEvent(screen.getAllByTestId('app-row')[0], 'scrollBeginDrag');
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
 test('each switch in Settings has a label that Android reads', async () => {
   await openTab('Settings');
   const labels = screen

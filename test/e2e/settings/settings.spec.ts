@@ -103,3 +103,11 @@ test('deleting all data empties the store and returns to onboarding', async ({
   await expect(preview.screenTitle).toHaveText('Welcome to Sonda');
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
+
+test('pressing the active tab scrolls to the top', async ({ preview }) => {
+  const languageRadio = getRadio(preview, 'Español');
+  await preview.app.getByTestId('open-about').scrollIntoViewIfNeeded();
+  await expect(languageRadio).not.toBeInViewport();
+  await preview.openTab('Settings');
+  await expect(languageRadio).toBeInViewport();
+});

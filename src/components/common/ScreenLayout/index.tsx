@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -25,10 +26,15 @@ export const listContentStyle = {
   paddingBottom: spacing.xxl,
 };
 
+const KEYBOARD_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  onScrollBeginDrag: () => Keyboard.dismiss(),
+} as const;
+
 /** The props of a FlashList whose rows are filtered, sorted or inserted. */
 export const LIST_PROPS = {
+  ...KEYBOARD_PROPS,
   contentContainerStyle: listContentStyle,
-  keyboardShouldPersistTaps: 'handled',
   // By default FlashList follows the first visible row, which scrolls the header
   // and any row inserted above it out of view.
   maintainVisibleContentPosition: { disabled: true },
@@ -45,6 +51,8 @@ export function ScreenLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   const isTab = navigation.getState()?.type === 'tab';
   const hasBackButton = !isTab && navigation.canGoBack();
   const insetStyle = {
@@ -72,7 +80,8 @@ export function ScreenLayout({
         {pinned !== undefined && <View style={styles.pinned}>{pinned}</View>}
         {isScrollable ? (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...KEYBOARD_PROPS}
+            ref={scrollViewRef}
             contentContainerStyle={styles.content}
           >
             {children}
