@@ -2,6 +2,10 @@ import { writeFileSync } from 'node:fs';
 import { GUEST_PHONE, PRINTER } from '../../../dev/phones/network/homeDevices';
 import { listKeyKinds, readStoreFixture } from '../../support/storeFixture';
 import { SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
+import {
+  askHardware,
+  openAttestation,
+} from '../attestation/attestationActions';
 import { openHistory, saveNewReport } from '../audit/auditSteps';
 import { grantRadioPermissions } from '../radios/navigation';
 import { expect, test } from '../support/fixtures';
@@ -81,6 +85,10 @@ test('using every feature saves only the kinds of key that the fixture holds', a
     window.sondaPreview.phone.watch.setState({ isDeviceSecure: false }),
   );
   await saveNewReport(preview, 'After');
+  await openAttestation(preview);
+  await askHardware(preview);
+  await expect.poll(() => listStoredKeys(preview)).toContain('lastAttestation');
+  await returnToTabs(preview);
   await scanAndLabelHost(preview);
   await returnToTabs(preview);
   await openCategory(preview, 'bluetooth');

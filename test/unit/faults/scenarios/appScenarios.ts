@@ -34,7 +34,7 @@ export const APP_SCENARIOS: Record<string, Scenario> = {
     const translatePermissions = i18n.getFixedT(null, 'permissions');
     return {
       content: [
-        createAppReport(lookup, DETAIL_CONTEXT, translatePermissions),
+        createAppReport(lookup, DETAIL_CONTEXT, translatePermissions, []),
         await probe.getAppIcon(PACKAGE_NAMES.chat),
       ],
     };

@@ -2,6 +2,7 @@ import { compareInventories } from '../../../../src/domain/watch/inventory/compa
 import { formatReportText } from '../../../../src/i18n/formatReportText';
 import { formatScanText } from '../../../../src/i18n/formatScanText';
 import type { KeyValueStore } from '../../../../src/services/types';
+import { readBootAttestation } from '../../../../src/store/attestationRecord';
 import { createAuditStore } from '../../../../src/store/auditStore';
 import { recordLastSeenTimes } from '../../../../src/store/bluetoothLastSeen';
 import { createHostLabelsStore } from '../../../../src/store/hostLabelsStore';
@@ -60,6 +61,7 @@ function readScans(scope: StoreScope) {
 /** Reads and formats saved data as the screens do, by a key's first segment. */
 const READERS: Record<string, (scope: StoreScope) => unknown> = {
   settings: scope => createSettingsStore(scope).getState().settings,
+  lastAttestation: scope => readBootAttestation(scope.services.storage),
   lastAudit: readLastAudit,
   report: readReports,
   scan: readScans,

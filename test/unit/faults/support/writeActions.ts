@@ -1,3 +1,4 @@
+import { writeBootAttestation } from '../../../../src/store/attestationRecord';
 import { createAuditStore } from '../../../../src/store/auditStore';
 import { recordLastSeenTimes } from '../../../../src/store/bluetoothLastSeen';
 import { createHostLabelsStore } from '../../../../src/store/hostLabelsStore';
@@ -25,6 +26,12 @@ export const REPORTED_WRITES: Record<string, WriteAction> = {
     await store.getState().runAudit();
     return !store.getState().hasWriteFailed;
   },
+
+  'keeping an attestation verdict': ({ services }) =>
+    writeBootAttestation(services.storage, {
+      verdict: 'unlocked',
+      attestedAt: '2027-01-09T10:00:00.000Z',
+    }),
 
   'saving a report': async scope => {
     const audit = await scope.services.probe.runAudit();
