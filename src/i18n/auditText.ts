@@ -41,7 +41,7 @@ export function formatHeadline(t: Translate, summary: AuditSummary): string {
     : t('headline.partlyRead');
 }
 
-/** Says how many results the headline of a serious finding leaves out, if any. */
+/** Formats how many results the headline of a serious finding omits, if any. */
 export function formatRemainder(
   t: Translate,
   summary: AuditSummary,

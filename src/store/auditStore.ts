@@ -17,7 +17,7 @@ import {
 import { createStoreHook, type StoreScope } from './storeScope';
 
 /** The last audit. Creating the store reads only its summary. */
-export interface AuditStoreState {
+interface AuditStoreState {
   summary: AuditSummary | null;
   /** `null` after a restart, until `loadDetails` is called. */
   details: AuditDetails | null;

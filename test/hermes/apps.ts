@@ -8,7 +8,7 @@ import { formatSdkLevel } from '../../src/domain/apps/androidVersions';
 import {
   createAppDetails,
   createAppLabel,
-  createBareApp,
+  createPartialApp,
 } from '../../src/domain/apps/appDetails';
 import { findListGaps } from '../../src/domain/apps/appList';
 import { listAppTraits } from '../../src/domain/apps/appTraits';
@@ -70,7 +70,7 @@ export async function runChecks() {
     false,
   );
   const app = {
-    ...createBareApp(createListedApp(rawPackage, roleIndex)),
+    ...createPartialApp(createListedApp(rawPackage, roleIndex)),
     ...details,
     label: createAppLabel(rawPackage.packageName, { value: 'Cámara' }),
   };

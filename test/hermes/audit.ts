@@ -1,6 +1,6 @@
 import { createMountTable } from '../../dev/phones/audit/mountTables';
 import { createSimulatedApp } from '../../dev/phones/apps/simulatedApp';
-import { createBareApp } from '../../src/domain/apps/appDetails';
+import { createPartialApp } from '../../src/domain/apps/appDetails';
 import { createListedApp } from '../../src/domain/apps/listedApp';
 import type { AuditFacts } from '../../src/domain/audit/auditFacts';
 import { findReportNameError } from '../../src/domain/audit/auditReport';
@@ -36,7 +36,7 @@ function createFacts(adminPackages: string[]): AuditFacts {
       ),
     },
     appList: {
-      apps: { value: [createBareApp(listedApp)] },
+      apps: { value: [createPartialApp(listedApp)] },
       adminPackages: { value: adminPackages },
       launcherPackages: { value: [] },
       isFull: true,

@@ -6,7 +6,7 @@ import {
 import { MONITORING_APP } from '../../dev/phones/apps/userApps';
 import {
   createAppDetails,
-  createBareApp,
+  createPartialApp,
 } from '../../src/domain/apps/appDetails';
 import {
   createListedApp,
@@ -31,7 +31,7 @@ function createAppList() {
   const adminPackages = { value: [] };
   const roles = createRawRoles([MONITORING_APP]);
   const app = {
-    ...createBareApp(
+    ...createPartialApp(
       createListedApp(MONITORING_APP, createRoleIndex(roles, adminPackages)),
     ),
     ...createAppDetails(createRawDetails(MONITORING_APP), {}, false),

@@ -25,7 +25,7 @@ export interface SimulatedScan {
   emitDatagrams(datagrams: EncodedDatagram[]): void;
 }
 
-/** Plays the phases of the Kotlin scan against the simulated devices. */
+/** Simulates the phases of the Kotlin scan against the simulated devices. */
 export async function simulateScan(
   phone: SimulatedPhone,
   scan: SimulatedScan,

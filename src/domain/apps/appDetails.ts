@@ -85,7 +85,7 @@ const UNREAD_FIELDS = {
 };
 
 /** An app as it is known before its label, details and size are read. */
-export function createBareApp(listedApp: ListedApp): InstalledApp {
+export function createPartialApp(listedApp: ListedApp): InstalledApp {
   // Without a JIT, two spreads are several times slower than Object.assign.
   return Object.assign(
     { label: listedApp.packageName },

@@ -4,7 +4,7 @@ import type { RawInstallSource } from '../../probe/schemas/apps/packageDetails';
  * `transfer`: copied from another phone or a backup. `unrecorded`: a user app with
  * no installer, so a removable preinstall, adb or a since removed app.
  */
-export type InstallKind =
+type InstallKind =
   'store' | 'transfer' | 'file' | 'adb' | 'system' | 'otherApp' | 'unrecorded';
 
 export interface InstallSource {

@@ -25,7 +25,7 @@ const CRITICAL_CHECK_IDS: readonly CheckId[] = [
 
 type CheckOutcome = Pick<SecurityCheck, 'id' | 'status'>;
 
-export interface DeviceIdentity {
+interface DeviceIdentity {
   deviceModel: string | null;
   osSdk: number | null;
 }

@@ -20,7 +20,7 @@ export const replaceBssid = keepOneOf(
 
 /**
  * Creates a filter that numbers each distinct address, so that one device can be
- * matched across lists. A hash would not do: 48 bits can be brute-forced.
+ * matched across lists. A hash is insufficient: 48 bits can be brute-forced.
  */
 export function createAddressNumbering(): ValueFilter {
   const seenAddresses: string[] = [];

@@ -3,6 +3,7 @@ import type { DeviceBasics } from '../../probe/schemas/deviceBasics';
 import type { RawOsBuild, RawUptime } from '../../probe/schemas/hardware/os';
 import { type Fact, getValueOrNull } from '../facts';
 import type { SystemProperties } from '../system/getprop';
+import { isValidPatchLevel } from '../system/patchLevel';
 import { listDistinct } from './collections';
 import {
   getValueInRange,
@@ -62,9 +63,7 @@ const MAX_BUILD_TIME_MS = Date.UTC(2100, 0);
 
 function parsePatchDate(patchLevel: Fact<string>): string | null {
   const text = getValueOrNull(patchLevel);
-  // dayjs rolls an impossible date over, which changes its text.
-  const date = dayjs(text);
-  return date.isValid() && date.format('YYYY-MM-DD') === text ? text : null;
+  return text !== null && isValidPatchLevel(text) ? text : null;
 }
 
 /** Returns null if the patch date is after `nowMs`: one of the two is wrong. */

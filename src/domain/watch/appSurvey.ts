@@ -54,7 +54,7 @@ export function surveyApps(
   });
 }
 
-/** A running service proves that its app is installed, whatever the list says. */
+/** A running service proves that its app is installed, even if the list omits it. */
 function hasUnlistedService(
   apps: readonly InstalledApp[],
   services: GrantFacts['services'],

@@ -26,7 +26,7 @@ export const MONITORING_GRANTS: readonly Grant[] = [
   'backgroundLocation',
 ];
 
-/** Many ordinary apps hold these, so they count only beside another sign. */
+/** Many ordinary apps hold these, so they count only beside another signal. */
 const SUPPORTING_GRANTS: readonly Grant[] = [
   'microphone',
   'camera',
@@ -35,7 +35,7 @@ const SUPPORTING_GRANTS: readonly Grant[] = [
   'usageAccess',
 ];
 
-interface AppSigns {
+interface RiskSignals {
   origin: AppOrigin;
   hasNoIcon: boolean;
   hasSystemName: boolean;
@@ -44,7 +44,7 @@ interface AppSigns {
   supportingCount: number;
 }
 
-export interface Assessment {
+interface Assessment {
   /** `null` if the app is only listed. */
   severity: Severity | null;
   reasons: FlagReason[];
@@ -64,11 +64,11 @@ function countPowers(
   return powers.size;
 }
 
-function collectSigns(
+function collectRiskSignals(
   app: InstalledApp,
   grants: readonly Grant[],
   origin: AppOrigin,
-): AppSigns {
+): RiskSignals {
   const monitoringCount = countPowers(grants, MONITORING_GRANTS);
   const hasAccessibility = grants.includes('accessibility');
   const isOnlyKeyboard =
@@ -90,15 +90,16 @@ function collectSigns(
   };
 }
 
-function hasSeveralPowers(signs: AppSigns): boolean {
-  const { monitoringCount, supportingCount } = signs;
+function hasSeveralPowers(signals: RiskSignals): boolean {
+  const { monitoringCount, supportingCount } = signals;
   return monitoringCount >= 2 && monitoringCount + supportingCount >= 3;
 }
 
-function decideSeverity(signs: AppSigns): Severity | null {
-  const { origin, hasAccessibility, monitoringCount, supportingCount } = signs;
-  const isDisguised = signs.hasNoIcon || signs.hasSystemName;
-  const hasSeveral = hasSeveralPowers(signs);
+function decideSeverity(signals: RiskSignals): Severity | null {
+  const { origin, hasAccessibility, monitoringCount, supportingCount } =
+    signals;
+  const isDisguised = signals.hasNoIcon || signals.hasSystemName;
+  const hasSeveral = hasSeveralPowers(signals);
   const isUnusual = monitoringCount >= 3 && (isDisguised || hasAccessibility);
   if (monitoringCount === 0) {
     return origin === 'file' && isDisguised && supportingCount > 0
@@ -129,16 +130,16 @@ export function assessApp(
   grants: readonly Grant[],
   origin: AppOrigin,
 ): Assessment {
-  const signs = collectSigns(app, grants, origin);
+  const signals = collectRiskSignals(app, grants, origin);
   const isReasonPresent: Record<FlagReason, boolean> = {
     fromFile: origin === 'file',
     unknownSource: origin === 'other' || origin === 'transfer',
-    noIcon: signs.hasNoIcon,
-    imitatesSystem: signs.hasSystemName,
-    severalPowers: hasSeveralPowers(signs),
+    noIcon: signals.hasNoIcon,
+    imitatesSystem: signals.hasSystemName,
+    severalPowers: hasSeveralPowers(signals),
   };
   return {
-    severity: decideSeverity(signs),
+    severity: decideSeverity(signals),
     reasons: FLAG_REASONS.filter(reason => isReasonPresent[reason]),
   };
 }

@@ -8,7 +8,7 @@ import {
 import { isRealSystemApp } from './isRealSystemApp';
 import { type Grant, GRANTS } from './powers';
 
-/** An app worth a look, as a report stores it. */
+/** A flagged app, as a report stores it. */
 export interface FlaggedApp {
   packageName: string;
   label: string;
@@ -45,7 +45,7 @@ export function flagApp(
   };
 }
 
-/** Orders by severity, then by list match, then by the number of signs. */
+/** Orders by severity, then by list match, then by the number of reasons. */
 export function compareFlaggedApps(
   left: FlaggedApp,
   right: FlaggedApp,

@@ -41,7 +41,7 @@ function splitWords(label: string): string[] {
     .filter(Boolean);
 }
 
-/** Whether the names of a user app would pass for those of a system component. */
+/** Whether the names of a user app imitate those of a system component. */
 export function imitatesSystem(packageName: string, label: string): boolean {
   if (SYSTEM_PACKAGE_PREFIX.test(packageName)) return true;
   const words = splitWords(label);

@@ -1,5 +1,5 @@
 import { forkJoin, lastValueFrom } from 'rxjs';
-import { createBareApp } from '../../domain/apps/appDetails';
+import { createPartialApp } from '../../domain/apps/appDetails';
 import type { InstalledApp } from '../../domain/apps/installedApp';
 import { createListedApp, createRoleIndex } from '../../domain/apps/listedApp';
 import {
@@ -63,7 +63,7 @@ async function readFoundApp(
       readPages(reader, SIZE_PAGES, [listedApp]),
     ]),
   );
-  const app = createBareApp(listedApp);
+  const app = createPartialApp(listedApp);
   for (const { fields } of pages.flat()) Object.assign(app, fields);
   return { status: 'found', app, componentCounts };
 }

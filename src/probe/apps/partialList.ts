@@ -1,4 +1,4 @@
-import { createBareApp } from '../../domain/apps/appDetails';
+import { createPartialApp } from '../../domain/apps/appDetails';
 import { type AppList, findListGaps } from '../../domain/apps/appList';
 import { createListedApp, createRoleIndex } from '../../domain/apps/listedApp';
 import { type Fact, mapFact } from '../../domain/facts';
@@ -49,7 +49,7 @@ export async function readPartialList(reader: FactReader): Promise<AppList> {
     apps: mapFact(packages, entries =>
       entries
         .filter(entry => entry !== null)
-        .map(entry => createBareApp(createListedApp(entry, roleIndex))),
+        .map(entry => createPartialApp(createListedApp(entry, roleIndex))),
     ),
     adminPackages,
     launcherPackages: roles.launcherPackages,

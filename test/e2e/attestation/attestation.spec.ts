@@ -25,7 +25,7 @@ test('the keystore is called only after the consent tap', async ({
   );
 });
 
-test('a result says that revocation is unknown', async ({ preview }) => {
+test('a result states that revocation is unknown', async ({ preview }) => {
   await askHardware(preview);
   await expect(preview.getText('Whether the key was revoked')).toBeVisible();
 });

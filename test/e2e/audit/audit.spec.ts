@@ -64,7 +64,7 @@ test('a passed check opens to its evidence and its settings page', async ({
   );
 });
 
-test('the silent phone shows nine unknown checks and no reassurance', async ({
+test('the silent phone shows nine unknown checks and no pass', async ({
   preview,
 }) => {
   await preview.open({ phone: 'silent' });

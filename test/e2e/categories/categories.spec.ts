@@ -58,7 +58,7 @@ test('a search for "dns" finds the Wi-Fi rows', async ({ preview }) => {
   await expect(preview.getButton(/^DNS servers/)).toBeVisible();
 });
 
-test('a search without a match says so', async ({ preview }) => {
+test('a search without a match shows the empty state', async ({ preview }) => {
   await searchCategories(preview, 'zzz');
   await expect(preview.getText('Nothing matches “zzz”')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { runAudit } from '../audit/auditSteps';
 import { expect, test } from '../support/fixtures';
 import { importList, openKnownStalkerware, pickListFile } from './watchSteps';
 
-test('without a list, the row says so and does not pass', async ({
+test('without a list, the row reports that none is loaded and does not pass', async ({
   preview,
 }) => {
   await preview.open();
@@ -43,7 +43,7 @@ test('a certificate on the bundled list leads the audit', async ({
   );
 });
 
-test('a wrong file is named as such and leaves the earlier list in place', async ({
+test('an invalid file shows an error and keeps the previous list', async ({
   preview,
 }) => {
   await preview.open();

@@ -56,7 +56,7 @@ test('the dashboard leads with the serious finding after a restart', async ({
   await expect(preview.getText(SERIOUS_HEADLINE)).toBeVisible();
 });
 
-test('the stock phone raises no new alarm', async ({ preview }) => {
+test('the stock phone raises no new warning', async ({ preview }) => {
   await preview.open();
   await runAudit(preview);
   await expect(preview.app.getByTestId('finding-watchers')).toContainText(
@@ -67,7 +67,7 @@ test('the stock phone raises no new alarm', async ({ preview }) => {
   );
 });
 
-test('a password manager and a screen reader are listed, not accused', async ({
+test('a password manager and a screen reader are listed, not flagged', async ({
   preview,
 }) => {
   await preview.open();
@@ -123,7 +123,7 @@ test('the apps list filters by power and by install source', async ({
   await expect(preview.getButton(/System Update Service/)).toBeVisible();
 });
 
-test('App detail says why an app is worth a look', async ({ preview }) => {
+test('App detail shows why an app is flagged', async ({ preview }) => {
   await preview.open({ phone: 'watched' });
   await preview.openTab('Apps');
   await preview.app

@@ -43,7 +43,7 @@ test('an unread flag is reported as not available instead of "No"', async () => 
   );
 });
 
-test('an app with no permissions says so', async () => {
+test('an app with no permissions is reported as having none', async () => {
   expect(await createReportLines({})).toContain(
     'This app asks for no permissions.',
   );

@@ -70,7 +70,7 @@ test.each([
   },
 );
 
-test('SafetyCore from Google Play warns with the calm reason', async () => {
+test('SafetyCore from Google Play warns with its own explanation', async () => {
   expect(await runCheck('hidden')).toMatchObject({
     status: 'warn',
     detail: 'explainedHiddenApps',

@@ -81,7 +81,7 @@ test('reports a replaced signer', async () => {
   ).toEqual([createChatChange('signerChanged')]);
 });
 
-test('tells key rotation from a replaced signer', async () => {
+test('distinguishes key rotation from a replaced signer', async () => {
   expect(
     await listChanges(phone =>
       updateApp(phone, chat, { signing: createSigning(chat, 'next key') }),

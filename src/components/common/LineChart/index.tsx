@@ -7,7 +7,7 @@ import {
   createAreaPath,
   createLinePath,
   projectSegments,
-  type Range,
+  type AxisRange,
 } from './lineChartModel';
 
 const MARKER_RADIUS = 4;
@@ -20,8 +20,8 @@ interface ChartSeries {
 
 interface LineChartProps {
   series: readonly ChartSeries[];
-  xRange: Range;
-  yRange: Range;
+  xRange: AxisRange;
+  yRange: AxisRange;
   height: number;
   spokenValue: string;
   showsMarkers?: boolean;

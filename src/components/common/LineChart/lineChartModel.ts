@@ -4,15 +4,15 @@ export interface ChartPoint {
   y: number | null;
 }
 
-export type Range = readonly [minimum: number, maximum: number];
+export type AxisRange = readonly [minimum: number, maximum: number];
 
 interface ChartFrame {
   width: number;
   height: number;
   /** Margin that keeps strokes and markers inside the drawing. */
   inset: number;
-  xRange: Range;
-  yRange: Range;
+  xRange: AxisRange;
+  yRange: AxisRange;
 }
 
 interface Pixel {
@@ -20,7 +20,7 @@ interface Pixel {
   y: number;
 }
 
-function normalizeValue(value: number, [minimum, maximum]: Range): number {
+function normalizeValue(value: number, [minimum, maximum]: AxisRange): number {
   return maximum === minimum ? 0.5 : (value - minimum) / (maximum - minimum);
 }
 

@@ -20,13 +20,13 @@ export interface ListEntry {
   onPress(): void;
 }
 
-export interface IndexedEntry {
+interface IndexedEntry {
   entry: ListEntry;
   searchText: string;
   rows: { row: CategoryRow; searchText: string }[];
 }
 
-export interface SearchResult {
+interface SearchResult {
   entry: ListEntry;
   rows: CategoryRow[];
 }

@@ -4,7 +4,10 @@ import { CPU_HISTORY_SPAN_MS } from '../../../domain/dashboard/cpuHistory';
 import type { OsSummary } from '../../../domain/hardware/os';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
 import type { CpuHistory } from '../../../hooks/useCpuHistory';
-import type { ChartPoint, Range } from '../../common/LineChart/lineChartModel';
+import type {
+  ChartPoint,
+  AxisRange,
+} from '../../common/LineChart/lineChartModel';
 
 const MAX_HEADER_TEXT_LENGTH = 40;
 
@@ -42,7 +45,11 @@ interface CpuCardContent {
   label: string;
   figure: string | null;
   /** `null` if the span holds no reading. */
-  chart: { points: ChartPoint[]; xRange: Range; spokenValue: string } | null;
+  chart: {
+    points: ChartPoint[];
+    xRange: AxisRange;
+    spokenValue: string;
+  } | null;
 }
 
 export function describeCpuHistory(

@@ -12,7 +12,7 @@ interface ScanView {
 
 /**
  * Chooses what the screen shows. The last result stays while the phone is off
- * Wi-Fi, but gives way once the phone is on another network.
+ * Wi-Fi, but is hidden once the phone is on another network.
  */
 export function selectScanView(
   lastView: ScanView,

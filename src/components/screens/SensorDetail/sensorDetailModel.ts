@@ -8,7 +8,10 @@ import {
   type SensorTrace,
 } from '../../../domain/hardware/sensors/sensorTrace';
 import type { SensorAxis } from '../../../domain/hardware/sensors/sensorTypes';
-import type { ChartPoint, Range } from '../../common/LineChart/lineChartModel';
+import type {
+  ChartPoint,
+  AxisRange,
+} from '../../common/LineChart/lineChartModel';
 
 export interface AxisSeries {
   /** Null for a vendor sensor, whose values are only numbered. */
@@ -19,9 +22,9 @@ export interface AxisSeries {
 
 export interface SensorChartModel {
   series: AxisSeries[];
-  timeRange: Range;
+  timeRange: AxisRange;
   /** Null until there is a reading. */
-  valueRange: Range | null;
+  valueRange: AxisRange | null;
 }
 
 type SensorNote = 'detector' | 'onChange' | 'vendor' | 'stepCounter';
@@ -50,7 +53,7 @@ function listAxes(
 }
 
 /** Rounds the extremes outwards, so that the axis does not move on each frame. */
-function calculateValueRange(series: readonly AxisSeries[]): Range | null {
+function calculateValueRange(series: readonly AxisSeries[]): AxisRange | null {
   let minimum = Infinity;
   let maximum = -Infinity;
   for (const { points } of series) {

@@ -16,7 +16,7 @@ import { DEVICE_INFO_TYPE, readServiceInstance } from './serviceInstance';
 export const SERVICE_ENUMERATION_TYPE = '_services._dns-sd._udp';
 
 const SERVICE_TYPE = /^_[a-z0-9_-]{1,62}\._(tcp|udp)$/;
-/** Such a name says less than the router's, and can change between scans. */
+/** Such a name is less descriptive than the router's, and can change between scans. */
 const GENERATED_HOSTNAME =
   /^(android(-\d+|_[a-z0-9]+)?|[0-9a-f]{8}(-?[0-9a-f]{4}){3}-?[0-9a-f]{12})\.local$/i;
 const QUERY_ID = 1;

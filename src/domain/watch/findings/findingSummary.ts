@@ -1,7 +1,7 @@
 import type { FlaggedApp } from '../flaggedApp';
 import type { Finding } from './finding';
 
-/** What a headline needs to know of the findings beyond the nine checks. */
+/** The headline's input from the findings beyond the nine checks. */
 export interface FindingSummary {
   /** Apps signed with a certificate of known stalkerware. */
   stalkerwareCount: number;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { createEvidence } from '../../audit/checkBuilders';
 import { type Fact, isKnown } from '../../facts';
+import { isValidPatchLevel } from '../../system/patchLevel';
 import type { Finding, FindingVerdict } from './finding';
 
 // Manufacturers update supported phones as seldom as twice a year.
@@ -10,10 +11,10 @@ const MAX_PATCH_LEAD_DAYS = 45;
 
 function decideVerdict(patch: Fact<string>, auditTime: string): FindingVerdict {
   if (!isKnown(patch)) return { status: 'unknown', detail: patch.missing };
-  const patchDate = dayjs(patch.value);
-  if (!patchDate.isValid() || patchDate.format('YYYY-MM-DD') !== patch.value) {
+  if (!isValidPatchLevel(patch.value)) {
     return { status: 'unknown', detail: 'patchInvalid' };
   }
+  const patchDate = dayjs(patch.value);
   const items = [patch.value];
   if (patchDate.diff(auditTime, 'day') > MAX_PATCH_LEAD_DAYS) {
     return { status: 'unknown', detail: 'patchInFuture', items };

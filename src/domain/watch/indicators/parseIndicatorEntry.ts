@@ -31,7 +31,7 @@ export function parseIndicatorEntry(yamlValue: unknown): ParsedEntry | null {
     .map(fingerprint => fingerprint.replace(/:/g, '').toLowerCase())
     .filter(sha1 => SHA1_HEX.test(sha1) && !isPublicTestKey(sha1));
   const listedCount = packages.length + certificates.length;
-  const keptCount = packageNames.length + certificateSha1s.length;
+  const retainedCount = packageNames.length + certificateSha1s.length;
 
   return {
     entry: {
@@ -40,6 +40,6 @@ export function parseIndicatorEntry(yamlValue: unknown): ParsedEntry | null {
       packageNames,
       certificateSha1s,
     },
-    skippedValueCount: listedCount - keptCount,
+    skippedValueCount: listedCount - retainedCount,
   };
 }

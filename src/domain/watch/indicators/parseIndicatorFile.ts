@@ -17,7 +17,7 @@ import { parseIndicatorEntry } from './parseIndicatorEntry';
 
 const PREAMBLE_LINE = /^(#|%|---|$)/;
 
-/** Recognizes the usual wrong files without the cost of parsing them. */
+/** Detects common unsupported formats without the cost of parsing them. */
 function detectFormatError(text: string): IndicatorFileError['cause'] | null {
   if (text.includes('\0')) return 'notText';
   const firstLine = text

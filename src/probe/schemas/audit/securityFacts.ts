@@ -11,7 +11,7 @@ export const encryptionStatusSchema = z.int();
 /** The text of `/proc/self/mounts`. */
 export const mountTableSchema = z.string();
 
-// errno is a value here, so that a refused native call cannot pass for EACCES.
+// errno is a value here, so that a refused native call is not mistaken for EACCES.
 export const selinuxEnforceFileSchema = z.object({
   errno: errnoSchema,
   text: z.string().nullable(),

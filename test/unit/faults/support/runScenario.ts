@@ -24,7 +24,7 @@ interface ScenarioContext extends Services {
 interface ScenarioResult {
   /** What the screen would show, share or draw. */
   content: unknown;
-  /** The names of the results that tell the user that all is well. */
+  /** The names of the results that show a passing state. */
   passes?: string[];
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../../hooks/useLocalization';
 import { spacing, useTheme } from '../../../../theme';
 import { LineChart } from '../../../common/LineChart';
-import type { Range } from '../../../common/LineChart/lineChartModel';
+import type { AxisRange } from '../../../common/LineChart/lineChartModel';
 import { Typography } from '../../../common/Typography';
 import { WrapRow } from '../../../common/WrapRow';
 import { formatAxisName, formatReading } from '../axisText';
@@ -17,7 +17,7 @@ interface SensorChartProps {
 }
 
 /** The values of `LineChart`'s three grid lines, from the top. */
-function listGridValues(valueRange: Range | null): number[] {
+function listGridValues(valueRange: AxisRange | null): number[] {
   if (valueRange === null) return [];
   const [minimum, maximum] = valueRange;
   return [maximum, (minimum + maximum) / 2, minimum];
