@@ -1,5 +1,7 @@
 import type { watch as english } from '../en/watch';
 import type { Translation } from '../Translation';
+import { watchIndicatorList } from './watchIndicatorList';
+import { watchPowers } from './watchPowers';
 
 export const watch: Translation<typeof english> = {
   title: 'Quién puede vigilar',
@@ -25,58 +27,7 @@ export const watch: Translation<typeof english> = {
     systemApps_other: '{{count}} son del sistema',
     incomplete: 'Pueden faltar apps',
   },
-  powers: {
-    screen: {
-      title: 'Leer la pantalla',
-      explanation:
-        'Un servicio de accesibilidad puede ver lo que hay en la pantalla, incluso lo que escribes, y tocar por ti. Los lectores de pantalla y los gestores de contraseñas lo necesitan. Tu asistente ve la pantalla cuando lo llamas.',
-    },
-    notifications: {
-      title: 'Leer notificaciones',
-      explanation:
-        'Estas apps ven tus notificaciones, incluido el texto de los chats. Los relojes, los vehículos y las pantallas de inicio lo necesitan.',
-    },
-    typing: {
-      title: 'Ver lo que escribes',
-      explanation:
-        'Un teclado ve todo lo que escribes con él, también las contraseñas. Las apps que leen la pantalla también pueden ver lo que escribes.',
-    },
-    messages: {
-      title: 'Leer mensajes y llamadas',
-      explanation:
-        'Estas apps pueden leer tus SMS o ver a quién llamas y quién te llama. Las apps de mensajes y de teléfono lo necesitan.',
-    },
-    location: {
-      title: 'Seguir tu ubicación',
-      explanation:
-        'Estas apps pueden saber dónde está el teléfono aunque no las estés usando. Los localizadores, los mapas y las apps de ejercicio suelen pedirlo.',
-    },
-    microphone: {
-      title: 'Usar el micrófono',
-      explanation:
-        'Estas apps tienen permiso para grabar sonido. Las de llamadas, chat y cámara lo necesitan. Sonda no puede saber cuándo lo usan.',
-    },
-    camera: {
-      title: 'Usar la cámara',
-      explanation:
-        'Estas apps tienen permiso para tomar fotos y videos. Las de chat y los escáneres lo necesitan. Sonda no puede saber cuándo la usan.',
-    },
-    files: {
-      title: 'Leer todos los archivos',
-      explanation:
-        'Estas apps pueden leer tus fotos, descargas y documentos. Los gestores de archivos y las apps de copias de seguridad lo necesitan.',
-    },
-    install: {
-      title: 'Instalar apps',
-      explanation:
-        'Estas apps pueden ofrecer instalar otras desde un archivo. Los navegadores y los gestores de archivos lo piden. Si no lo permitiste tú, puede que otra persona haya instalado una app.',
-    },
-    usage: {
-      title: 'Ver qué apps usas',
-      explanation:
-        'Estas apps pueden ver qué apps abres y cuándo. Las de tiempo de uso lo necesitan. Sonda solo lo pide para leer el tamaño de las apps.',
-    },
-  },
+  powers: watchPowers,
   grants: {
     accessibility: 'Servicio de accesibilidad',
     assistant: 'Asistente predeterminado',
@@ -169,73 +120,7 @@ export const watch: Translation<typeof english> = {
         'Sonda no ve las apps de un perfil de trabajo, un espacio privado, una carpeta segura u otro usuario.',
     },
   },
-  list: {
-    addedSummary: 'Lista añadida el {{date}}',
-    notAdded: 'Aún no hay lista',
-    missingTitle: 'Aún no hay lista de software espía',
-    missingMessage:
-      'Sin la lista, Sonda no puede reconocer el software espía conocido. Sonda no descarga nada, así que la lista se añade como archivo.',
-    instructionsLabel: 'Cómo obtener la lista',
-    instructions:
-      'Descarga el archivo original ioc.yaml de la dirección de abajo e impórtalo aquí. Si este teléfono puede estar vigilado, descárgalo en otro dispositivo y cópialo.',
-    address: 'Dirección',
-    import: 'Importar lista',
-    imported_one: 'Se importó {{count}} entrada',
-    imported_other: 'Se importaron {{count}} entradas',
-    types: {
-      stalkerware: 'Lista de software espía',
-      watchware: 'Lista de apps de supervisión que no se ocultan',
-    },
-    entries: 'Entradas',
-    packages: 'Nombres de paquete',
-    certificates: 'Certificados',
-    skipped: 'Valores omitidos',
-    skippedNote:
-      'Valores mal formados y claves de prueba públicas que cualquiera puede usar.',
-    added: 'Añadida',
-    origins: {
-      imported:
-        'Importada de un archivo. La lista en sí puede ser más antigua.',
-      bundled:
-        'Venía con esta copia de Sonda. La lista en sí puede ser más antigua.',
-    },
-    remove: 'Quitar lista',
-    removeQuestion: '¿Quitar esta lista?',
-    removeWarning: 'Las apps ya no se compararán con ella.',
-    credit:
-      'Indicadores de software espía de Echap y colaboradores, bajo CC BY 4.0. Sonda solo conserva nombres, tipos, paquetes y certificados.',
-    license: 'Licencia',
-    caveat:
-      'La lista solo incluye software espía ya conocido, así que la falta de coincidencias no significa que nadie vigile. También incluye algunas apps que se usan abiertamente.',
-    otherFlaggedApps_one:
-      '{{count}} app no está en la lista, pero conviene revisarla por otros motivos.',
-    otherFlaggedApps_other:
-      '{{count}} apps no están en la lista, pero conviene revisarlas por otros motivos.',
-    invalidBundle:
-      'No se pudo leer la lista que venía con esta copia de Sonda.',
-    shorterQuestion: '¿Usar una lista más corta?',
-    shorterWarning:
-      'Entradas en este archivo: {{fileCount}}. En la lista actual: {{activeCount}}. El archivo puede ser más antiguo o estar cortado.',
-    replace: 'Reemplazar',
-    rejectedTitle: 'No se importó el archivo',
-    unchanged: 'No se cambió nada.',
-    errors: {
-      unreadable:
-        'No se pudo abrir el archivo. Cópialo al teléfono y elígelo de nuevo.',
-      tooLarge: 'El archivo supera {{maxSize}}, mucho más que ioc.yaml.',
-      empty: 'El archivo está vacío.',
-      notText: 'No es un archivo de texto. Elige el propio ioc.yaml.',
-      webPage:
-        'Es una página web guardada. Usa «Download raw file» en esa página.',
-      notList: 'El archivo no contiene una lista de apps. Elige ioc.yaml.',
-      invalidYaml:
-        'La línea {{lineNumber}} no es YAML válido. Descarga el archivo de nuevo.',
-      invalidEntry:
-        'La entrada de la línea {{lineNumber}} no tiene el formato de ioc.yaml: necesita name y type (stalkerware o watchware), con packages y certificates como listas.',
-      noIndicators:
-        'El archivo no nombra ningún paquete ni certificado de Android.',
-    },
-  },
+  list: watchIndicatorList,
   openList: 'Abrir la lista',
   apk: {
     title: 'Búsqueda de software espía',

@@ -1,5 +1,7 @@
 import type { watch as english } from '../en/watch';
 import type { Translation } from '../Translation';
+import { watchIndicatorList } from './watchIndicatorList';
+import { watchPowers } from './watchPowers';
 
 export const watch: Translation<typeof english> = {
   title: 'Quem pode vigiar',
@@ -25,58 +27,7 @@ export const watch: Translation<typeof english> = {
     systemApps_other: '{{count}} são do sistema',
     incomplete: 'Podem faltar apps',
   },
-  powers: {
-    screen: {
-      title: 'Ler a tela',
-      explanation:
-        'Um serviço de acessibilidade pode ver o que está na tela, inclusive o que você digita, e tocar por você. Leitores de tela e gerenciadores de senhas precisam disso. Seu assistente vê a tela quando você o chama.',
-    },
-    notifications: {
-      title: 'Ler notificações',
-      explanation:
-        'Estes apps veem suas notificações, inclusive o texto das conversas. Relógios, carros e telas iniciais precisam disso.',
-    },
-    typing: {
-      title: 'Ver o que você digita',
-      explanation:
-        'Um teclado vê tudo o que você digita com ele, inclusive senhas. Os apps que leem a tela também podem ver o que você digita.',
-    },
-    messages: {
-      title: 'Ler mensagens e chamadas',
-      explanation:
-        'Estes apps podem ler seus SMS ou ver para quem você liga e quem liga para você. Apps de mensagens e de telefone precisam disso.',
-    },
-    location: {
-      title: 'Seguir sua localização',
-      explanation:
-        'Estes apps podem saber onde o celular está mesmo quando você não os usa. Localizadores, mapas e apps de exercício costumam pedir isso.',
-    },
-    microphone: {
-      title: 'Usar o microfone',
-      explanation:
-        'Estes apps têm permissão para gravar som. Apps de chamada, conversa e câmera precisam disso. O Sonda não sabe quando eles o usam.',
-    },
-    camera: {
-      title: 'Usar a câmera',
-      explanation:
-        'Estes apps têm permissão para tirar fotos e gravar vídeos. Apps de conversa e scanners precisam disso. O Sonda não sabe quando eles a usam.',
-    },
-    files: {
-      title: 'Ler todos os arquivos',
-      explanation:
-        'Estes apps podem ler suas fotos, downloads e documentos. Gerenciadores de arquivos e apps de backup precisam disso.',
-    },
-    install: {
-      title: 'Instalar apps',
-      explanation:
-        'Estes apps podem oferecer a instalação de outros a partir de um arquivo. Navegadores e gerenciadores de arquivos pedem isso. Se não foi você quem permitiu, outra pessoa pode ter instalado um app.',
-    },
-    usage: {
-      title: 'Ver quais apps você usa',
-      explanation:
-        'Estes apps podem ver quais apps você abre, e quando. Controles de tempo de tela precisam disso. O Sonda só pede isso para ler o tamanho dos apps.',
-    },
-  },
+  powers: watchPowers,
   grants: {
     accessibility: 'Serviço de acessibilidade',
     assistant: 'Assistente padrão',
@@ -169,71 +120,7 @@ export const watch: Translation<typeof english> = {
         'O Sonda não vê os apps de um perfil de trabalho, um espaço privado, uma pasta segura ou outro usuário.',
     },
   },
-  list: {
-    addedSummary: 'Lista adicionada em {{date}}',
-    notAdded: 'Ainda sem lista',
-    missingTitle: 'Ainda sem lista de apps espiões',
-    missingMessage:
-      'Sem a lista, o Sonda não reconhece os apps espiões conhecidos. O Sonda não baixa nada, então você adiciona a lista como arquivo.',
-    instructionsLabel: 'Como obter a lista',
-    instructions:
-      'Baixe o arquivo original ioc.yaml no endereço abaixo e importe-o aqui. Se este celular pode estar sendo vigiado, baixe em outro dispositivo e copie para cá.',
-    address: 'Endereço',
-    import: 'Importar lista',
-    imported_one: '{{count}} entrada importada',
-    imported_other: '{{count}} entradas importadas',
-    types: {
-      stalkerware: 'Lista de apps espiões',
-      watchware: 'Lista de apps de supervisão que não se escondem',
-    },
-    entries: 'Entradas',
-    packages: 'Nomes de pacote',
-    certificates: 'Certificados',
-    skipped: 'Valores ignorados',
-    skippedNote:
-      'Valores malformados e chaves de teste públicas que qualquer um pode usar.',
-    added: 'Adicionada',
-    origins: {
-      imported: 'Importada de um arquivo. A lista em si pode ser mais antiga.',
-      bundled:
-        'Veio com esta cópia do Sonda. A lista em si pode ser mais antiga.',
-    },
-    remove: 'Remover lista',
-    removeQuestion: 'Remover esta lista?',
-    removeWarning: 'Os apps não serão mais comparados com ela.',
-    credit:
-      'Indicadores de apps espiões da Echap e colaboradores, sob a CC BY 4.0. O Sonda guarda só nomes, tipos, pacotes e certificados.',
-    license: 'Licença',
-    caveat:
-      'A lista só tem apps espiões já conhecidos, então não achar nada não significa que ninguém vigia. Ela também tem alguns apps usados abertamente.',
-    otherFlaggedApps_one:
-      '{{count}} app não consta na lista, mas vale conferi-lo por outros motivos.',
-    otherFlaggedApps_other:
-      '{{count}} apps não constam na lista, mas vale conferi-los por outros motivos.',
-    invalidBundle:
-      'Não foi possível ler a lista que veio com esta cópia do Sonda.',
-    shorterQuestion: 'Usar uma lista menor?',
-    shorterWarning:
-      'Entradas neste arquivo: {{fileCount}}. Na lista atual: {{activeCount}}. O arquivo pode ser mais antigo ou estar cortado.',
-    replace: 'Substituir',
-    rejectedTitle: 'O arquivo não foi importado',
-    unchanged: 'Nada foi alterado.',
-    errors: {
-      unreadable:
-        'Não foi possível abrir o arquivo. Copie-o para o celular e escolha de novo.',
-      tooLarge: 'O arquivo passa de {{maxSize}}, muito mais que o ioc.yaml.',
-      empty: 'O arquivo está vazio.',
-      notText: 'Este não é um arquivo de texto. Escolha o próprio ioc.yaml.',
-      webPage:
-        'Esta é uma página da web salva. Use “Download raw file” nessa página.',
-      notList: 'O arquivo não contém uma lista de apps. Escolha o ioc.yaml.',
-      invalidYaml:
-        'A linha {{lineNumber}} não é YAML válido. Baixe o arquivo de novo.',
-      invalidEntry:
-        'A entrada da linha {{lineNumber}} não está no formato do ioc.yaml: ela precisa de name e type (stalkerware ou watchware), com packages e certificates como listas.',
-      noIndicators: 'O arquivo não cita nenhum pacote ou certificado Android.',
-    },
-  },
+  list: watchIndicatorList,
   openList: 'Abrir a lista',
   apk: {
     title: 'Busca por app espião',

@@ -10,8 +10,8 @@ import { getValueOrNull } from '../../../domain/facts';
 import { sanitizeText } from '../../../domain/text/sanitizeText';
 import type { Formatter } from '../../../i18n/formatter';
 import type { FoundApp } from '../../../probe/apps/appLookup';
-import { formatInstallerName } from '../../common/InstallerName';
 import type { ValueRowProps } from '../../common/ValueRow';
+import { formatInstallerName } from './formatInstallerName';
 
 const MAX_PATH_LENGTH = 400;
 const COMPONENT_KINDS = [

@@ -5,11 +5,11 @@ import { getValueOrNull } from '../../../../domain/facts';
 import { AppIcon } from '../../../common/AppIcon';
 import { HeroCard } from '../../../common/HeroCard';
 import { HeroSummary } from '../../../common/HeroSummary';
-import { formatInstallerName } from '../../../common/InstallerName';
 import {
   isTraitNotable,
   listAppTraits,
 } from '../../../../domain/apps/appTraits';
+import { formatInstallerName } from '../formatInstallerName';
 
 const ICON_SIZE = 64;
 
