@@ -43,12 +43,16 @@ export class Asn1Document {
     this.root = this.readElement(0, bytes.length);
   }
 
-  listChildren(parent: ExpectedElement): Asn1Element[] {
+  /** Lists at most the first `maxCount` children. */
+  listChildren(
+    parent: ExpectedElement,
+    maxCount: number = Infinity,
+  ): Asn1Element[] {
     if (!parent?.isConstructed)
       throw new RangeError('Expected a constructed ASN.1 element');
     const children: Asn1Element[] = [];
     let offset = parent.contentOffset;
-    while (offset < parent.contentEndOffset) {
+    while (offset < parent.contentEndOffset && children.length < maxCount) {
       const child = this.readElement(offset, parent.contentEndOffset);
       children.push(child);
       offset = child.endOffset;

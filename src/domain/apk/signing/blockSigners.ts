@@ -1,6 +1,8 @@
+import { Asn1Document } from './Asn1Document';
 import {
   calculateFingerprint,
   describeCertificate,
+  getCertificateFields,
   type SignerCertificate,
 } from './certificate';
 import { FieldCursor } from './FieldCursor';
@@ -24,6 +26,13 @@ function parseLineage(attributes: FieldCursor[]): string[] {
     const signedData = node.readField();
     return calculateFingerprint(signedData.readField().bytes);
   });
+}
+
+// Android hashes the whole field, with any bytes that follow the certificate.
+function parseCertificate(storedBytes: Uint8Array): SignerCertificate {
+  const document = new Asn1Document(storedBytes);
+  const fields = getCertificateFields(document, document.root);
+  return describeCertificate(document, { ...fields, storedBytes });
 }
 
 function readCoversSdk(
@@ -54,7 +63,7 @@ export function parseBlockSigners(
       result.lineageSha256.push(...parseLineage(attributes));
     }
     const { bytes } = certificates.readField();
-    result.signers.push(describeCertificate(bytes));
+    result.signers.push(parseCertificate(bytes));
   }
   return result;
 }

@@ -3,12 +3,11 @@ import { sha1 } from '@noble/hashes/legacy.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { UTCTime } from 'asn1js';
 import { enforceLimit, LIMITS } from '../limits';
-import {
-  Asn1Document,
-  type Asn1Element,
-  type ExpectedElement,
-} from './Asn1Document';
+import type { Asn1Document, ExpectedElement } from './Asn1Document';
 import { formatDistinguishedName } from './distinguishedName';
+
+/** Version, serial number, signature algorithm, issuer, validity and subject. */
+const LEADING_FIELD_COUNT = 6;
 
 /** The digests are lower-case hex, over the certificate's bytes as stored. */
 export interface SignerCertificate {
@@ -20,22 +19,26 @@ export interface SignerCertificate {
   validUntil: number | null;
 }
 
-type CertificateFields = Record<
-  'serialNumber' | 'issuer' | 'validity' | 'subject',
-  ExpectedElement
->;
+export interface CertificateFields {
+  storedBytes: Uint8Array;
+  serialNumber: ExpectedElement;
+  issuer: ExpectedElement;
+  validity: ExpectedElement;
+  subject: ExpectedElement;
+}
 
 export function getCertificateFields(
   document: Asn1Document,
-  certificate: Asn1Element,
+  certificate: ExpectedElement,
 ): CertificateFields {
-  const [tbsCertificate] = document.listChildren(certificate);
-  const fields = document.listChildren(tbsCertificate);
+  const [tbsCertificate] = document.listChildren(certificate, 1);
+  const fields = document.listChildren(tbsCertificate, LEADING_FIELD_COUNT);
   const hasVersion = fields[0]?.contextTag === 0;
   const [serialNumber, , issuer, validity, subject] = fields.slice(
     hasVersion ? 1 : 0,
   );
-  return { serialNumber, issuer, validity, subject };
+  const storedBytes = document.getEncoding(certificate);
+  return { storedBytes, serialNumber, issuer, validity, subject };
 }
 
 function getTimestamp(
@@ -54,13 +57,14 @@ export function calculateFingerprint(certificateBytes: Uint8Array): string {
   return toHex(sha256(certificateBytes));
 }
 
-export function describeCertificate(bytes: Uint8Array): SignerCertificate {
-  const document = new Asn1Document(bytes);
-  const { validity, subject } = getCertificateFields(document, document.root);
+export function describeCertificate(
+  document: Asn1Document,
+  { storedBytes, validity, subject }: CertificateFields,
+): SignerCertificate {
   const [notBefore, notAfter] = document.listChildren(validity);
   return {
-    sha256: calculateFingerprint(bytes),
-    sha1: toHex(sha1(bytes)),
+    sha256: calculateFingerprint(storedBytes),
+    sha1: toHex(sha1(storedBytes)),
     subject: formatDistinguishedName(document, subject),
     validFrom: getTimestamp(document, notBefore),
     validUntil: getTimestamp(document, notAfter),

@@ -4,6 +4,7 @@ import type { ZipEntry } from '../zip/directoryRecords';
 import { getEntryReadSize, type ZipArchive } from '../zip/ZipArchive';
 import { Asn1Document, type ExpectedElement } from './Asn1Document';
 import {
+  type CertificateFields,
   describeCertificate,
   getCertificateFields,
   type SignerCertificate,
@@ -39,30 +40,31 @@ function formatSerialNumber(
 }
 
 /** Finds the certificate that the first `SignerInfo` of a PKCS #7 block names. */
-function findSignerCertificate(document: Asn1Document): ExpectedElement {
+function findSignerCertificate(
+  document: Asn1Document,
+): CertificateFields | undefined {
   const [, content] = document.listChildren(document.root);
   const [signedData] = document.listChildren(content);
   const fields = document.listChildren(signedData);
   const [signerInfo] = document.listChildren(fields[fields.length - 1]);
-  const [, signerId] = document.listChildren(signerInfo);
+  const [, signerId] = document.listChildren(signerInfo, 2);
   const [signerIssuer, signerSerialNumber] = document.listChildren(signerId);
 
   const expectedSerialNumber = formatSerialNumber(document, signerSerialNumber);
   const candidates = document
     .listChildren(fields.find(({ contextTag }) => contextTag === 0))
-    .filter(certificate => {
-      const { serialNumber } = getCertificateFields(document, certificate);
-      return (
-        formatSerialNumber(document, serialNumber) === expectedSerialNumber
-      );
-    });
+    .map(certificate => getCertificateFields(document, certificate))
+    .filter(
+      ({ serialNumber }) =>
+        formatSerialNumber(document, serialNumber) === expectedSerialNumber,
+    );
   // Signing tools re-encode the issuer, so it only settles a shared serial number.
   if (candidates.length === 1) return candidates[0];
   const expectedIssuer = formatDistinguishedName(document, signerIssuer);
-  return candidates.find(certificate => {
-    const { issuer } = getCertificateFields(document, certificate);
-    return formatDistinguishedName(document, issuer) === expectedIssuer;
-  });
+  return candidates.find(
+    ({ issuer }) =>
+      formatDistinguishedName(document, issuer) === expectedIssuer,
+  );
 }
 
 export async function readJarSigners(
@@ -75,7 +77,9 @@ export async function readJarSigners(
     enforceLimit(LIMITS.signatureFileSize, getEntryReadSize(entry));
     const document = new Asn1Document(await archive.readEntry(entry));
     const certificate = findSignerCertificate(document);
-    signers.push(describeCertificate(document.getEncoding(certificate)));
+    if (certificate === undefined)
+      throw new RangeError(`${entry.name} lacks its signer's certificate`);
+    signers.push(describeCertificate(document, certificate));
   }
   return signers;
 }
