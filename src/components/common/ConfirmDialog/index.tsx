@@ -76,6 +76,7 @@ export function ConfirmDialog({
                 variant={isDestructive ? 'destructive' : 'filled'}
                 label={confirmLabel}
                 onPress={onConfirm}
+                style={styles.confirm}
               />
             </WrapRow>
           </Dialog>
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
+  confirm: { minWidth: 2 * sizes.touchTarget },
   actions: { justifyContent: 'flex-end', padding: spacing.lg },
 });

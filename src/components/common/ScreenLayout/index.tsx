@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useTheme } from '../../../theme';
+import { ListCell } from './ListCell';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenLayoutProps extends Omit<TitleBarProps, 'onBack'> {
@@ -16,12 +17,12 @@ interface ScreenLayoutProps extends Omit<TitleBarProps, 'onBack'> {
   pinned?: ReactNode;
   /** Stays below the scrolling content: the screen's main action. */
   footer?: ReactNode;
-  /** Pass `false` when `children` is a FlashList that uses `listContentStyle`. */
+  /** Pass `false` when `children` is a FlashList that uses `LIST_PROPS`. */
   isScrollable?: boolean;
   children: ReactNode;
 }
 
-export const listContentStyle = {
+const listContentStyle = {
   paddingHorizontal: spacing.lg,
   paddingBottom: spacing.xxl,
 };
@@ -34,6 +35,7 @@ const KEYBOARD_PROPS = {
 /** The props of a FlashList whose rows are filtered, sorted or inserted. */
 export const LIST_PROPS = {
   ...KEYBOARD_PROPS,
+  CellRendererComponent: ListCell,
   contentContainerStyle: listContentStyle,
   // By default FlashList follows the first visible row, which scrolls the header
   // and any row inserted above it out of view.

@@ -6,7 +6,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { HeroCard } from '../../common/HeroCard';
 import { HeroSummary } from '../../common/HeroSummary';
-import { listContentStyle, ScreenLayout } from '../../common/ScreenLayout';
+import { LIST_PROPS, ScreenLayout } from '../../common/ScreenLayout';
 import { Section } from '../../common/Section';
 import { SondaMark } from '../../common/SondaMark';
 import { LicenseCard, type LicenseNotice } from './components/LicenseCard';
@@ -19,10 +19,10 @@ export default function AboutScreen(): ReactElement {
   return (
     <ScreenLayout title={t('about.title')} isScrollable={false}>
       <FlashList<LicenseNotice>
+        {...LIST_PROPS}
         data={licenses}
         extraData={expandedName}
         keyExtractor={notice => notice.name}
-        contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             <HeroCard>
