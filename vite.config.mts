@@ -42,6 +42,8 @@ export default defineConfig(({ mode }) => ({
     outDir: '../out/preview',
     emptyOutDir: true,
     minify: mode === 'production',
+    // Like Metro's release bundle: one file, with each import() evaluated on demand.
+    rolldownOptions: { output: { codeSplitting: mode !== 'production' } },
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
   },
