@@ -2,7 +2,7 @@ import { Inflate, inflateSync } from 'fflate';
 import { type ByteSource, sliceBytes } from '../byteSource';
 
 // Deflate expands up to 1032 times, so these sizes bound the work of one call.
-const MAX_SINGLE_CALL_SIZE = 8192;
+const MAX_SINGLE_CALL_SIZE = 12 * 1024;
 const CHUNK_SIZE = 4096;
 
 function runInflater<Result>(inflate: () => Result): Result {
