@@ -99,7 +99,7 @@ function decideSeverity(signals: RiskSignals): Severity | null {
   const { origin, hasAccessibility, monitoringCount, supportingCount } =
     signals;
   const isDisguised = signals.hasNoIcon || signals.hasSystemName;
-  const hasSeveral = hasSeveralPowers(signals);
+  const holdsSeveralPowers = hasSeveralPowers(signals);
   const isUnusual = monitoringCount >= 3 && (isDisguised || hasAccessibility);
   if (monitoringCount === 0) {
     return origin === 'file' && isDisguised && supportingCount > 0
@@ -108,15 +108,19 @@ function decideSeverity(signals: RiskSignals): Severity | null {
   }
   switch (origin) {
     case 'file':
-      return isDisguised || (hasAccessibility && hasSeveral) ? 'fail' : 'warn';
+      return isDisguised || (hasAccessibility && holdsSeveralPowers)
+        ? 'fail'
+        : 'warn';
     case 'other':
-      if (isDisguised && hasSeveral) return 'fail';
+      if (isDisguised && holdsSeveralPowers) return 'fail';
       // Android 13 restricts accessibility for sideloads, but not for a dropper's app.
-      return isDisguised || hasSeveral || hasAccessibility ? 'warn' : null;
+      return isDisguised || holdsSeveralPowers || hasAccessibility
+        ? 'warn'
+        : null;
     case 'transfer':
     case 'unread':
       // The original source is unknown, and is a store for most apps.
-      if (isDisguised && hasSeveral && hasAccessibility) return 'fail';
+      if (isDisguised && holdsSeveralPowers && hasAccessibility) return 'fail';
       return isDisguised || isUnusual ? 'warn' : null;
     case 'store':
     case 'maker':

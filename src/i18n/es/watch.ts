@@ -190,7 +190,7 @@ export const watch: Translation<typeof english> = {
     attestation: {
       title: 'Qué dice el hardware',
       explanation:
-        'El hardware seguro guarda su propio registro de cómo arrancó el teléfono. Las herramientas de root engañan con más facilidad a la comprobación del bootloader que a ese registro. La fecha es la de tu última consulta.',
+        'El hardware seguro guarda su propio registro de cómo arrancó el teléfono. Las herramientas de root engañan con más facilidad a la comprobación del gestor de arranque que a ese registro. La fecha es la de tu última consulta.',
       advice:
         'Si no cambiaste tú el sistema, pide que reinstalen el software del fabricante antes de confiar en este teléfono.',
     },

@@ -1,6 +1,6 @@
 import { runAudit } from '../audit/auditSteps';
 import { expect, test } from '../support/fixtures';
-import { askHardware, openAttestation } from './attestationActions';
+import { startAttestation, openAttestation } from './attestationActions';
 
 test.beforeEach(async ({ preview }) => {
   await preview.open();
@@ -15,7 +15,7 @@ test('the keystore is called only after the consent tap', async ({
     'requestKeyAttestation',
   );
 
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect(
     preview.getText('The hardware vouches for a locked start'),
   ).toBeVisible();
@@ -26,13 +26,13 @@ test('the keystore is called only after the consent tap', async ({
 });
 
 test('a result states that revocation is unknown', async ({ preview }) => {
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect(preview.getText('Whether the key was revoked')).toBeVisible();
 });
 
 test('an unlock that the properties hide is flagged', async ({ preview }) => {
   await preview.panel.getByLabel('Attests an unlocked boot').check();
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect(
     preview.getText('The hardware contradicts Android'),
   ).toBeVisible();
@@ -53,7 +53,7 @@ for (const [keystore, headline] of [
     await preview.panel
       .getByLabel('Keystore')
       .selectOption({ label: keystore });
-    await askHardware(preview);
+    await startAttestation(preview);
     await expect(preview.getText(headline)).toBeVisible();
     await expect(preview.getText(/^Not proven$/)).toHaveCount(3);
     await expect(preview.getText(/^(Hardware says|Pass)$/)).toHaveCount(0);
@@ -62,7 +62,7 @@ for (const [keystore, headline] of [
 
 test('a failed request can be retried', async ({ preview }) => {
   await preview.panel.getByLabel('Keystore').selectOption('failure');
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect(preview.getText('ProviderException')).toBeVisible();
 
   await preview.panel.getByLabel('Keystore').selectOption('genuine');
@@ -76,7 +76,7 @@ test('a contradiction leads the headline of a later audit', async ({
   preview,
 }) => {
   await preview.panel.getByLabel('Attests an unlocked boot').check();
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect(
     preview.getText('The hardware contradicts Android'),
   ).toBeVisible();

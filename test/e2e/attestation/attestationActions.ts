@@ -11,7 +11,7 @@ export async function openAttestation(preview: Preview) {
   await expect(getConsentButton(preview)).toBeVisible();
 }
 
-export async function askHardware(preview: Preview) {
+export async function startAttestation(preview: Preview) {
   await getConsentButton(preview).click();
   await expect(getConsentButton(preview)).toBeHidden();
 }

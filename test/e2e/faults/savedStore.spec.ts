@@ -3,7 +3,7 @@ import { GUEST_PHONE, PRINTER } from '../../../dev/phones/network/homeDevices';
 import { listKeyKinds, readStoreFixture } from '../../support/storeFixture';
 import { SAMPLE_YAML } from '../../support/watch/indicatorFixtures';
 import {
-  askHardware,
+  startAttestation,
   openAttestation,
 } from '../attestation/attestationActions';
 import { openHistory, saveNewReport } from '../audit/auditSteps';
@@ -86,7 +86,7 @@ test('using every feature saves only the kinds of key that the fixture holds', a
   );
   await saveNewReport(preview, 'After');
   await openAttestation(preview);
-  await askHardware(preview);
+  await startAttestation(preview);
   await expect.poll(() => listStoredKeys(preview)).toContain('lastAttestation');
   await returnToTabs(preview);
   await scanAndLabelHost(preview);

@@ -1,6 +1,6 @@
 import type { AttestationState } from '../../../dev/phones/attestation/attestationState';
 import {
-  askHardware,
+  startAttestation,
   openAttestation,
 } from '../attestation/attestationActions';
 import { runAudit } from '../audit/auditSteps';
@@ -18,7 +18,7 @@ function createResultEntry(
         state,
       );
       await openAttestation(preview);
-      await askHardware(preview);
+      await startAttestation(preview);
     },
   };
 }
@@ -40,7 +40,7 @@ export const SCREENS: ScreenEntry[] = [
         }),
       );
       await openAttestation(preview);
-      await askHardware(preview);
+      await startAttestation(preview);
       await preview.app.getByTestId('claim-isLocked').waitFor();
       await preview.restart();
       await runAudit(preview);

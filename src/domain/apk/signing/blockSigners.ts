@@ -35,7 +35,7 @@ function parseCertificate(storedBytes: Uint8Array): SignerCertificate {
   return describeCertificate(document, { ...fields, storedBytes });
 }
 
-function readCoversSdk(
+function readSdkRangeMatch(
   signedData: FieldCursor,
   deviceSdk: number | null,
 ): boolean {
@@ -58,7 +58,7 @@ export function parseBlockSigners(
     signedData.skipField(); // The content digests.
     const certificates = signedData.readField();
     if (scheme !== 'v2') {
-      if (!readCoversSdk(signedData, deviceSdk)) continue;
+      if (!readSdkRangeMatch(signedData, deviceSdk)) continue;
       const attributes = signedData.readField().readRemainingFields();
       result.lineageSha256.push(...parseLineage(attributes));
     }

@@ -58,7 +58,7 @@ function findSignerCertificate(
       ({ serialNumber }) =>
         formatSerialNumber(document, serialNumber) === expectedSerialNumber,
     );
-  // Signing tools re-encode the issuer, so it only settles a shared serial number.
+  // Signing tools re-encode the issuer, so it only disambiguates a shared serial number.
   if (candidates.length === 1) return candidates[0];
   const expectedIssuer = formatDistinguishedName(document, signerIssuer);
   return candidates.find(
