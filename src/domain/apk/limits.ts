@@ -16,7 +16,7 @@ export const LIMITS = {
   deflatedResourceTableSize: { maximum: 128 * MIB, reason: 'sizeLimit' },
   resourceTableReadCount: { maximum: 50_000, reason: 'countLimit' },
   signingBlockSize: { maximum: 16 * MIB, reason: 'sizeLimit' },
-  signatureFileSize: { maximum: MIB, reason: 'sizeLimit' },
+  signatureFilesSize: { maximum: MIB, reason: 'sizeLimit' },
   certificateSize: { maximum: 64 * 1024, reason: 'sizeLimit' },
   signingListLength: { maximum: 32, reason: 'countLimit' },
   bundleApkCount: { maximum: 5000, reason: 'countLimit' },

@@ -72,9 +72,12 @@ export async function readJarSigners(
   blockFiles: ZipEntry[],
 ): Promise<SignerCertificate[]> {
   enforceLimit(LIMITS.signingListLength, blockFiles.length);
+  enforceLimit(
+    LIMITS.signatureFilesSize,
+    blockFiles.reduce((total, entry) => total + getEntryReadSize(entry), 0),
+  );
   const signers: SignerCertificate[] = [];
   for (const entry of blockFiles) {
-    enforceLimit(LIMITS.signatureFileSize, getEntryReadSize(entry));
     const document = new Asn1Document(await archive.readEntry(entry));
     const certificate = findSignerCertificate(document);
     if (certificate === undefined)

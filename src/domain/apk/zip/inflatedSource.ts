@@ -24,10 +24,13 @@ function createSingleCallSource(
     async readRange(offset, length) {
       if (output === undefined) {
         const input = await deflated.readRange(0, deflated.size);
+        // fflate drops what exceeds `out`; one spare byte reveals the excess.
         output = runInflater(() =>
-          inflateSync(input, { out: new Uint8Array(size) }),
+          inflateSync(input, { out: new Uint8Array(size + 1) }),
         );
       }
+      if (output.length > size)
+        throw new RangeError(`Deflate stream exceeds its size of ${size}`);
       return sliceBytes(output, offset, length);
     },
   };
