@@ -6,6 +6,7 @@ export default defineConfig({
   outputDir: 'out/playwright',
   globalSetup: require.resolve('./test/e2e/support/globalSetup.ts'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'dot',
   timeout: 180_000,
@@ -16,6 +17,8 @@ export default defineConfig({
     locale: 'en-US',
     // Opening a browser window costs more than most tests do.
     reuseContext: true,
+    // Vite would otherwise compress the bundle again for each page load.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },

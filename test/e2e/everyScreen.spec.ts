@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { LANGUAGES } from '../../src/i18n/languages';
+import { LANGUAGE_ENDONYMS, LANGUAGES } from '../../src/i18n/languages';
 import * as en from '../../src/i18n/en';
 import { flattenCatalog } from '../support/flattenCatalog';
 import { expect, test } from './support/fixtures';
@@ -32,6 +32,7 @@ async function listInvalidLines(app) {
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .include('#root')
+    .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   return violations
@@ -41,6 +42,37 @@ async function listSeriousViolations(page) {
         node => `${violation.id}: ${node.html.replace(/ class="[^"]*"/g, '')}`,
       ),
     );
+}
+
+// Onboarding shows the language choice itself; elsewhere it is on the Settings tab.
+async function mountLanguageChoice(preview) {
+  if (await preview.app.getByRole('tablist').isHidden()) return;
+  await preview.openTab('Settings');
+  await expect(preview.screenTitle).toHaveText('Settings');
+  await preview.openTab('Dashboard');
+}
+
+// The event reaches the covered Settings tab, so the screen under test stays open.
+async function switchLanguage(preview, language) {
+  const option = preview.app.locator('[role=radio]', {
+    hasText: LANGUAGE_ENDONYMS[language],
+  });
+  await option.dispatchEvent('click');
+  await expect(option).toHaveAttribute('aria-checked', 'true');
+  await preview.waitUntilLoaded();
+}
+
+async function expectReadableText({ app, page }) {
+  const expectNoClipping = condition =>
+    expect.poll(() => listClippedTexts(app), condition).toEqual([]);
+  await page.setViewportSize(SMALL_PHONE);
+  expect(await listInvalidLines(app)).toEqual([]);
+  await expectNoClipping('at 320 dp');
+  const restoreFontScale = await doubleFontScale(app);
+  await expectNoClipping('at 200% text');
+  await page.setViewportSize(TABLET);
+  await expectNoClipping('on a tablet');
+  await restoreFontScale();
 }
 
 test.use({
@@ -62,24 +94,18 @@ for (const entry of SCREEN_CATALOG) {
     }
   });
 
-  for (const language of LANGUAGES) {
-    test(`${entry.name} is fully readable in ${language}`, async ({
-      preview,
-      page,
-    }) => {
-      await openScreen(preview, entry, { language });
-      expect(await listInvalidLines(preview.app)).toEqual([]);
-      await expect
-        .poll(() => listClippedTexts(preview.app), 'at 320 dp')
-        .toEqual([]);
-      await doubleFontScale(preview.app);
-      await expect
-        .poll(() => listClippedTexts(preview.app), 'at 200% text')
-        .toEqual([]);
-      await page.setViewportSize(TABLET);
-      await expect
-        .poll(() => listClippedTexts(preview.app), 'on a tablet')
-        .toEqual([]);
-    });
-  }
+  test(`${entry.name} is fully readable in every language`, async ({
+    preview,
+  }) => {
+    await preview.open(entry);
+    await entry.prepareSavedData?.(preview);
+    await mountLanguageChoice(preview);
+    await entry.navigate(preview);
+    for (const language of LANGUAGES) {
+      await test.step(language, async () => {
+        await switchLanguage(preview, language);
+        await expectReadableText(preview);
+      });
+    }
+  });
 }

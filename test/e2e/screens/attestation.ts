@@ -33,7 +33,7 @@ export const SCREENS: ScreenEntry[] = [
   { ...createResultEntry('attestation-silent', {}), phone: 'silent' },
   {
     name: 'attestation-audit-finding',
-    async navigate(preview) {
+    async prepareSavedData(preview) {
       await preview.page.evaluate(() =>
         window.sondaPreview.phone.attestation.setState({
           isBootloaderUnlocked: true,
@@ -43,7 +43,7 @@ export const SCREENS: ScreenEntry[] = [
       await startAttestation(preview);
       await preview.app.getByTestId('claim-isLocked').waitFor();
       await preview.restart();
-      await runAudit(preview);
     },
+    navigate: runAudit,
   },
 ];

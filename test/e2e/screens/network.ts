@@ -11,8 +11,11 @@ import {
 import type { Preview } from '../support/Preview';
 import type { ScreenEntry } from '../support/screenCatalog';
 
+function prepareSavedScans(preview: Preview) {
+  return restartWithSavedScans(preview, 3);
+}
+
 async function openSavedScans(preview: Preview) {
-  await restartWithSavedScans(preview, 3);
   await openNetworkScan(preview);
   await preview.getButton(preview.translate('network:saved.title')).click();
   await expect(preview.app.getByTestId('saved-scan-row')).toHaveCount(3);
@@ -88,9 +91,14 @@ export const SCREENS: ScreenEntry[] = [
       await runScanToEnd(preview);
     },
   },
-  { name: 'network-saved-scans', navigate: openSavedScans },
+  {
+    name: 'network-saved-scans',
+    prepareSavedData: prepareSavedScans,
+    navigate: openSavedScans,
+  },
   {
     name: 'network-saved-scan',
+    prepareSavedData: prepareSavedScans,
     async navigate(preview) {
       await openSavedScans(preview);
       await preview.app.getByTestId('saved-scan-row').first().click();

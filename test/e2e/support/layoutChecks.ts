@@ -3,9 +3,10 @@ import type { Locator } from '@playwright/test';
 /**
  * Applies Android's 200% font scale, which react-native-web ignores. Tab labels
  * and gauge figures set `maxFontSizeMultiplier` to 1.2; icons do not scale.
+ * Returns a function that restores the normal scale.
  */
-export function doubleFontScale(app: Locator) {
-  return app.evaluate(root => {
+export async function doubleFontScale(app: Locator) {
+  const restoreHandle = await app.evaluateHandle(root => {
     const textElements = [
       ...root.querySelectorAll<HTMLElement>('[dir], [dir] span, input'),
     ].filter(
@@ -22,10 +23,18 @@ export function doubleFontScale(app: Locator) {
         lineHeight: `${parseFloat(lineHeight) * scale}px`,
       };
     });
-    textElements.forEach((element, index) =>
-      Object.assign(element.style, scaledStyles[index]),
-    );
+    const normalStyles = textElements.map(({ style }) => ({
+      fontSize: style.fontSize,
+      lineHeight: style.lineHeight,
+    }));
+    const applyStyles = (styles: object[]) =>
+      textElements.forEach((element, index) =>
+        Object.assign(element.style, styles[index]),
+      );
+    applyStyles(scaledStyles);
+    return () => applyStyles(normalStyles);
   });
+  return () => restoreHandle.evaluate(restoreStyles => restoreStyles());
 }
 
 /** Lists the visible texts that extend beyond an ancestor that cannot scroll to them. */

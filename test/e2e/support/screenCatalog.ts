@@ -5,6 +5,8 @@ import type { OpenOptions, Preview } from './Preview';
 /** One state of one screen. Each file in `screens/` exports `SCREENS`. */
 export interface ScreenEntry extends OpenOptions {
   name: string;
+  /** Saves the data that the screen needs, then restarts the app. */
+  prepareSavedData?(preview: Preview): Promise<unknown>;
   /**
    * Goes from the first screen to this one and waits for its content. It runs in
    * every language and at widths that hide the panel, so it uses test ids,
@@ -28,6 +30,7 @@ export async function openScreen(
     phone: entry.phone,
     settings: { ...entry.settings, ...settings },
   });
+  await entry.prepareSavedData?.(preview);
   await entry.navigate(preview);
   await preview.waitUntilLoaded();
 }
