@@ -1,6 +1,10 @@
-import type { AppList } from '../../apps/appList';
+import type { InstalledApp } from '../../apps/installedApp';
 import { type Fact, getValueOrNull, isKnown } from '../../facts';
-import { createReportedApp, createUnlistedApp, findApp } from '../appEvidence';
+import {
+  createReportedApp,
+  createUnlistedApp,
+  listKnownApps,
+} from '../appEvidence';
 import type { AuditFacts } from '../auditFacts';
 import {
   createCheck,
@@ -9,8 +13,10 @@ import {
 } from '../checkBuilders';
 import type { ReportedApp, SecurityCheck, Verdict } from '../securityCheck';
 
-function describeAdmin(appList: AppList, packageName: string): ReportedApp {
-  const app = findApp(appList, packageName);
+function describeAdmin(
+  packageName: string,
+  app: InstalledApp | undefined,
+): ReportedApp {
   if (app === undefined) return createUnlistedApp(packageName, 'unlisted');
   return createReportedApp(app, app.isSystem ? 'system' : null);
 }
@@ -33,11 +39,18 @@ export function checkAdmins({ appList }: AuditFacts): SecurityCheck {
   const { adminPackages } = appList;
   // One package can register several admin components.
   const packageNames = new Set(getValueOrNull(adminPackages));
-  const admins = [...packageNames].map(name => describeAdmin(appList, name));
+  const listedAdmins = new Map(
+    listKnownApps(appList)
+      .filter(app => packageNames.has(app.packageName))
+      .map(app => [app.packageName, app]),
+  );
+  const admins = [...packageNames].map(name =>
+    describeAdmin(name, listedAdmins.get(name)),
+  );
   const evidence = createListEvidence(
     'getActiveAdmins()',
     adminPackages,
-    name => `${name} FLAG_SYSTEM=${findApp(appList, name)?.isSystem ?? '?'}`,
+    name => `${name} FLAG_SYSTEM=${listedAdmins.get(name)?.isSystem ?? '?'}`,
   );
   return createCheck(
     'admin',
