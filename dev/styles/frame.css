@@ -74,6 +74,6 @@ body,
   #root [data-testid='menu-view'] {
     right: 16px;
     left: auto !important;
-    margin-top: -40px;
+    margin-top: -40px !important;
   }
 }

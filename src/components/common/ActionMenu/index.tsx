@@ -65,6 +65,7 @@ export function ActionMenu({
           key={action.label}
           title={action.label}
           titleStyle={textStyles.bodyStrong}
+          containerStyle={styles.item}
           leadingIcon={() => <Icon name={action.icon} />}
           trailingIcon={
             action.isSelected
@@ -81,4 +82,7 @@ export function ActionMenu({
   );
 }
 
-const styles = StyleSheet.create({ menu: { borderRadius: radii.large } });
+const styles = StyleSheet.create({
+  menu: { borderRadius: radii.large },
+  item: { alignItems: 'center' },
+});
